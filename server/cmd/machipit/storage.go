@@ -1,0 +1,40 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"gocloud.dev/blob"
+	_ "gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/s3blob"
+
+	"machipit/server/internal/config"
+	"machipit/server/internal/postgres"
+)
+
+// withDatabase runs action with the database at DATABASE_URL.
+func withDatabase(ctx context.Context, action func(*postgres.Database) error) error {
+	settings, err := config.Load[config.Storage]()
+	if err != nil {
+		return err
+	}
+	database, err := postgres.Open(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	return errors.Join(action(database), database.Close())
+}
+
+// withBucket runs action with the bucket at PHOTO_BUCKET_URL.
+func withBucket(ctx context.Context, action func(*blob.Bucket) error) error {
+	settings, err := config.Load[config.Storage]()
+	if err != nil {
+		return err
+	}
+	bucket, err := blob.OpenBucket(ctx, settings.PhotoBucketURL)
+	if err != nil {
+		return fmt.Errorf("open PHOTO_BUCKET_URL: %w", err)
+	}
+	return errors.Join(action(bucket), bucket.Close())
+}

@@ -1,0 +1,13 @@
+package coupon
+
+import (
+	"gorm.io/gorm"
+
+	"machipit/server/internal/clock"
+)
+
+// Service searches and edits coupons.
+type Service struct {
+	DB    *gorm.DB
+	Clock clock.Clock
+}

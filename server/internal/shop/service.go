@@ -1,0 +1,26 @@
+package shop
+
+import (
+	"context"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"machipit/server/internal/clock"
+	"machipit/server/internal/entity"
+)
+
+// Service searches shops and edits their profiles.
+type Service struct {
+	DB    *gorm.DB
+	Clock clock.Clock
+}
+
+// Get returns the shop shopID.
+func (s *Service) Get(ctx context.Context, shopID entity.ID) (Shop, error) {
+	var found Shop
+	if err := s.DB.WithContext(ctx).Take(&found, "id = ?", shopID).Error; err != nil {
+		return Shop{}, fmt.Errorf("get shop %s: %w", shopID, err)
+	}
+	return found, nil
+}
