@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"github.com/labstack/echo/v5"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverdatabasesql"
 	"gocloud.dev/blob"
 
 	"machipit/server/internal/account"
@@ -54,7 +56,11 @@ type Application struct {
 // New builds the services and the router.
 func New(dependencies Dependencies) (*Application, error) {
 	db, now := dependencies.Database.GORM, dependencies.Clock
-	notifications := &notification.Service{DB: db, Clock: now}
+	jobs, err := river.NewClient(riverdatabasesql.New(dependencies.Database.SQL), &river.Config{Logger: dependencies.Logger})
+	if err != nil {
+		return nil, fmt.Errorf("create job client: %w", err)
+	}
+	notifications := &notification.Service{DB: db, Clock: now, Jobs: jobs}
 	handler := &httpapi.Handler{
 		Database:      dependencies.Database,
 		Accounts:      &account.Service{DB: db, Clock: now},
