@@ -2,7 +2,7 @@ import { toRomaji } from 'wanakana';
 
 // Japan Post prefixes a town or a village with its county or island.
 const COUNTY_PREFIX = /^(.+?郡|三宅島|八丈島)(?=.+[町村]$)/;
-const COUNTY_PREFIX_KANA = /^(.+?グン|ミヤケジマ|ハチジョウジマ)/;
+const COUNTY_PREFIX_KANA = /^(.+?グン(?!マグン)|ミヤケジマ|ハチジョウジマ)/;
 const WARD_NAME = /^(.+市)(.+区)$/;
 // Chiba is the only city with wards whose name has two kana. シュ is one syllable.
 const WARD_KANA = /^(チバシ|.{3,}?シ(?!ュ))(.+)$/;
