@@ -11,6 +11,7 @@ CREATE TABLE bookings (
     coupon_snapshot jsonb,
     preferred_slots timestamptz[] NOT NULL CHECK (cardinality(preferred_slots) = 3),
     confirmed_slot timestamptz,
+    scheduled_at timestamptz GENERATED ALWAYS AS (coalesce(confirmed_slot, preferred_slots[1])) STORED,
     note text NOT NULL,
     contact_name text NOT NULL,
     contact_phone text NOT NULL,
@@ -22,7 +23,8 @@ CREATE TABLE bookings (
     created_at timestamptz NOT NULL,
     confirmed_at timestamptz,
     updated_at timestamptz NOT NULL,
-    UNIQUE (user_id, idempotency_key)
+    UNIQUE (user_id, idempotency_key),
+    CHECK (status NOT IN ('confirmed', 'completed') OR confirmed_slot IS NOT NULL)
 );
 CREATE INDEX bookings_shop ON bookings (shop_id, status, confirmed_slot);
 CREATE INDEX bookings_vehicle ON bookings (vehicle_id);

@@ -1,0 +1,58 @@
+package booking
+
+import (
+	"database/sql/driver"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/lib/pq"
+
+	"machipit/server/internal/apperror"
+)
+
+const maxSlotAdvance = 90 * 24 * time.Hour
+
+// Slots holds the preferred times of a booking, first choice first. It is a timestamptz[] column.
+type Slots []time.Time
+
+// Contains reports whether instant is one of the slots, in any time zone.
+func (s Slots) Contains(instant time.Time) bool {
+	return slices.ContainsFunc(s, instant.Equal)
+}
+
+// Validate returns an error for each slot that is past, over 90 days ahead or equal to an earlier choice.
+func (s Slots) Validate(now time.Time) []apperror.FieldError {
+	var fieldErrors []apperror.FieldError
+	for index, slot := range s {
+		var code string
+		switch {
+		case !slot.After(now):
+			code = "slot_in_past"
+		case slot.After(now.Add(maxSlotAdvance)):
+			code = "slot_too_far_ahead"
+		case s[:index].Contains(slot):
+			code = "slot_duplicate"
+		default:
+			continue
+		}
+		fieldErrors = append(fieldErrors, apperror.FieldError{Field: fmt.Sprintf("preferredSlots.%d", index), Code: code})
+	}
+	return fieldErrors
+}
+
+// GormDataType tells GORM that the field is a column, not an association.
+func (Slots) GormDataType() string {
+	return "timestamptz[]"
+}
+
+// Value implements driver.Valuer.
+func (s Slots) Value() (driver.Value, error) {
+	return pq.Array([]time.Time(s)).Value()
+}
+
+// Scan implements sql.Scanner.
+func (s *Slots) Scan(source any) error {
+	return pgtype.NewMap().SQLScanner((*[]time.Time)(s)).Scan(source)
+}
