@@ -3,7 +3,18 @@ run:
   allow-parallel-runners: true
 linters:
   default: standard
-  enable: [bodyclose, errorlint, gocritic, misspell, nilerr, rowserrcheck, unconvert, unparam, usestdlibvars]
+  enable:
+    [
+      bodyclose,
+      errorlint,
+      gocritic,
+      misspell,
+      nilerr,
+      rowserrcheck,
+      unconvert,
+      unparam,
+      usestdlibvars,
+    ]
   exclusions:
     presets: [std-error-handling]
 formatters:

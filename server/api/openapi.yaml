@@ -39,7 +39,12 @@ paths:
       description: >-
         Takes exactly one of postalCode, prefectureCode, or lat with lng. A position gives the nearest area. An unknown postal code, or a position far from every area, gives an empty list. The list is not paged.
       parameters:
-        - { name: postalCode, in: query, description: 'Seven digits. Full-width digits, spaces, 〒 and dashes are accepted.', schema: { type: string, maxLength: 32 } }
+        - {
+            name: postalCode,
+            in: query,
+            description: 'Seven digits. Full-width digits, spaces, 〒 and dashes are accepted.',
+            schema: { type: string, maxLength: 32 },
+          }
         - { name: prefectureCode, in: query, schema: { type: string, pattern: '^[0-9]{2}$' } }
         - $ref: '#/components/parameters/Lat'
         - $ref: '#/components/parameters/Lng'
@@ -70,13 +75,38 @@ paths:
       operationId: searchShops
       summary: Searches shops within a radius
       parameters:
-        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
-        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - {
+            name: lat,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Latitude' },
+          }
+        - {
+            name: lng,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Longitude' },
+          }
         - $ref: '#/components/parameters/RadiusKm'
         - { name: purpose, in: query, schema: { $ref: '#/components/schemas/Purpose' } }
-        - { name: partCategory, in: query, description: '"other" matches every shop that fits parts.', schema: { $ref: '#/components/schemas/PartCategory' } }
-        - { name: repairType, in: query, description: '"other" matches every shop that repairs.', schema: { $ref: '#/components/schemas/RepairType' } }
-        - { name: query, in: query, description: 'Part of a shop name. Width, case and kana type are ignored.', schema: { type: string, maxLength: 100 } }
+        - {
+            name: partCategory,
+            in: query,
+            description: '"other" matches every shop that fits parts.',
+            schema: { $ref: '#/components/schemas/PartCategory' },
+          }
+        - {
+            name: repairType,
+            in: query,
+            description: '"other" matches every shop that repairs.',
+            schema: { $ref: '#/components/schemas/RepairType' },
+          }
+        - {
+            name: query,
+            in: query,
+            description: 'Part of a shop name. Width, case and kana type are ignored.',
+            schema: { type: string, maxLength: 100 },
+          }
         - { name: sort, in: query, schema: { $ref: '#/components/schemas/ShopSort' } }
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -142,7 +172,12 @@ paths:
       security: [{ session: [] }]
       parameters:
         - $ref: '#/components/parameters/ResourceId'
-        - { name: state, in: query, required: true, schema: { $ref: '#/components/schemas/CouponState' } }
+        - {
+            name: state,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/CouponState' },
+          }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -190,8 +225,18 @@ paths:
         - $ref: '#/components/parameters/Lng'
         - $ref: '#/components/parameters/RadiusKm'
         - $ref: '#/components/parameters/ShopId'
-        - { name: make, in: query, description: 'In either language.', schema: { type: string, maxLength: 50 } }
-        - { name: model, in: query, description: 'In either language.', schema: { type: string, maxLength: 50 } }
+        - {
+            name: make,
+            in: query,
+            description: 'In either language.',
+            schema: { type: string, maxLength: 50 },
+          }
+        - {
+            name: model,
+            in: query,
+            description: 'In either language.',
+            schema: { type: string, maxLength: 50 },
+          }
         - { name: category, in: query, schema: { $ref: '#/components/schemas/WorkCategory' } }
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -270,9 +315,24 @@ paths:
         - $ref: '#/components/parameters/Lng'
         - $ref: '#/components/parameters/RadiusKm'
         - $ref: '#/components/parameters/ShopId'
-        - { name: make, in: query, description: 'In either language.', schema: { type: string, maxLength: 50 } }
-        - { name: model, in: query, description: 'In either language.', schema: { type: string, maxLength: 50 } }
-        - { name: category, in: query, required: true, schema: { $ref: '#/components/schemas/WorkCategory' } }
+        - {
+            name: make,
+            in: query,
+            description: 'In either language.',
+            schema: { type: string, maxLength: 50 },
+          }
+        - {
+            name: model,
+            in: query,
+            description: 'In either language.',
+            schema: { type: string, maxLength: 50 },
+          }
+        - {
+            name: category,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/WorkCategory' },
+          }
       responses:
         '200':
           description: OK
@@ -355,7 +415,12 @@ paths:
       operationId: listArticles
       summary: Lists articles, newest first
       parameters:
-        - { name: language, in: query, description: 'Defaults to Accept-Language. With no article in that language, all are listed.', schema: { $ref: '#/components/schemas/Language' } }
+        - {
+            name: language,
+            in: query,
+            description: 'Defaults to Accept-Language. With no article in that language, all are listed.',
+            schema: { $ref: '#/components/schemas/Language' },
+          }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -384,7 +449,12 @@ paths:
       operationId: listAds
       summary: Returns at most one ad for a placement
       parameters:
-        - { name: placement, in: query, required: true, schema: { $ref: '#/components/schemas/AdPlacement' } }
+        - {
+            name: placement,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/AdPlacement' },
+          }
       responses:
         '200':
           description: OK
@@ -613,7 +683,11 @@ paths:
         Repeating an Idempotency-Key with the same body returns the first booking. With another body the answer is 409, code idempotency_key_reused, and the problem carries bookingId.
       security: [{ session: [] }]
       parameters:
-        - { name: Idempotency-Key, in: header, schema: { type: string, minLength: 1, maxLength: 100 } }
+        - {
+            name: Idempotency-Key,
+            in: header,
+            schema: { type: string, minLength: 1, maxLength: 100 },
+          }
       requestBody:
         required: true
         content:
@@ -734,10 +808,17 @@ components:
   parameters:
     ResourceId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
     VehicleId: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
-    PhotoId: { name: id, in: path, required: true, schema: { type: string, pattern: '^[0-9a-f]{32}$' } }
+    PhotoId:
+      { name: id, in: path, required: true, schema: { type: string, pattern: '^[0-9a-f]{32}$' } }
     Lat: { name: lat, in: query, schema: { $ref: '#/components/schemas/Latitude' } }
     Lng: { name: lng, in: query, schema: { $ref: '#/components/schemas/Longitude' } }
-    RadiusKm: { name: radiusKm, in: query, description: 'Defaults to 10.', schema: { type: number, format: double, minimum: 1, maximum: 50 } }
+    RadiusKm:
+      {
+        name: radiusKm,
+        in: query,
+        description: 'Defaults to 10.',
+        schema: { type: number, format: double, minimum: 1, maximum: 50 },
+      }
     ShopId: { name: shopId, in: query, schema: { $ref: '#/components/schemas/Id' } }
     Cursor: { name: cursor, in: query, schema: { type: string, maxLength: 300 } }
 
@@ -811,17 +892,62 @@ components:
 
     PartCategory:
       type: string
-      enum: [tires_wheels, suspension, drive_system, intake_exhaust, lights_blinkers, exterior_aero, navigation_toll_tag, other]
+      enum:
+        [
+          tires_wheels,
+          suspension,
+          drive_system,
+          intake_exhaust,
+          lights_blinkers,
+          exterior_aero,
+          navigation_toll_tag,
+          other,
+        ]
       x-go-type: worktype.Category
 
     RepairType:
       type: string
-      enum: [repainting, scratch_dent, glass_coating, undercarriage, drivetrain, intake_exhaust_repair, engine, lights_blinkers_repair, sheet_metal, electrical, other]
+      enum:
+        [
+          repainting,
+          scratch_dent,
+          glass_coating,
+          undercarriage,
+          drivetrain,
+          intake_exhaust_repair,
+          engine,
+          lights_blinkers_repair,
+          sheet_metal,
+          electrical,
+          other,
+        ]
       x-go-type: worktype.Category
 
     WorkCategory:
       type: string
-      enum: [inspection, oil_change, tires_wheels, suspension, drive_system, intake_exhaust, lights_blinkers, exterior_aero, navigation_toll_tag, repainting, scratch_dent, glass_coating, undercarriage, drivetrain, intake_exhaust_repair, engine, lights_blinkers_repair, sheet_metal, electrical, other]
+      enum:
+        [
+          inspection,
+          oil_change,
+          tires_wheels,
+          suspension,
+          drive_system,
+          intake_exhaust,
+          lights_blinkers,
+          exterior_aero,
+          navigation_toll_tag,
+          repainting,
+          scratch_dent,
+          glass_coating,
+          undercarriage,
+          drivetrain,
+          intake_exhaust_repair,
+          engine,
+          lights_blinkers_repair,
+          sheet_metal,
+          electrical,
+          other,
+        ]
       x-go-type: worktype.Category
 
     ShopSort:
@@ -872,7 +998,16 @@ components:
 
     NotificationKind:
       type: string
-      enum: [inspection_reminder, booking_requested, booking_confirmed, booking_declined, booking_cancelled, booking_completed, booking_removed]
+      enum:
+        [
+          inspection_reminder,
+          booking_requested,
+          booking_confirmed,
+          booking_declined,
+          booking_cancelled,
+          booking_completed,
+          booking_removed,
+        ]
 
     ReportTargetType:
       type: string
@@ -900,7 +1035,11 @@ components:
       type: object
       required: [field, code, detail]
       properties:
-        field: { type: string, description: 'A parameter name, or a dotted body path such as preferredSlots.2.' }
+        field:
+          {
+            type: string,
+            description: 'A parameter name, or a dotted body path such as preferredSlots.2.',
+          }
         code: { type: string }
         detail: { type: string }
 
@@ -959,7 +1098,8 @@ components:
 
     ShopSummary:
       type: object
-      required: [id, name, phone, address, lat, lng, purposes, ratingAvg, reviewCount, acceptsBookings]
+      required:
+        [id, name, phone, address, lat, lng, purposes, ratingAvg, reviewCount, acceptsBookings]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string }
@@ -1000,7 +1140,21 @@ components:
     ShopInput:
       type: object
       additionalProperties: false
-      required: [name, phone, address, lat, lng, hours, weeklyHours, closedDates, purposes, partCategories, repairTypes, photoUrls]
+      required:
+        [
+          name,
+          phone,
+          address,
+          lat,
+          lng,
+          hours,
+          weeklyHours,
+          closedDates,
+          purposes,
+          partCategories,
+          repairTypes,
+          photoUrls,
+        ]
       properties:
         name: { type: string, minLength: 1, maxLength: 100 }
         phone: { type: string, minLength: 1, maxLength: 32 }
@@ -1008,12 +1162,39 @@ components:
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         hours: { type: string, maxLength: 200 }
-        weeklyHours: { type: array, maxItems: 7, items: { $ref: '#/components/schemas/OpeningHours' } }
-        closedDates: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/CalendarDate' } }
-        purposes: { type: array, minItems: 1, maxItems: 4, uniqueItems: true, items: { $ref: '#/components/schemas/Purpose' } }
-        partCategories: { type: array, maxItems: 8, uniqueItems: true, items: { $ref: '#/components/schemas/PartCategory' } }
-        repairTypes: { type: array, maxItems: 11, uniqueItems: true, items: { $ref: '#/components/schemas/RepairType' } }
-        photoUrls: { type: array, maxItems: 8, uniqueItems: true, items: { $ref: '#/components/schemas/PhotoUrl' } }
+        weeklyHours:
+          { type: array, maxItems: 7, items: { $ref: '#/components/schemas/OpeningHours' } }
+        closedDates:
+          { type: array, maxItems: 100, items: { $ref: '#/components/schemas/CalendarDate' } }
+        purposes:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 4,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/Purpose' },
+          }
+        partCategories:
+          {
+            type: array,
+            maxItems: 8,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/PartCategory' },
+          }
+        repairTypes:
+          {
+            type: array,
+            maxItems: 11,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/RepairType' },
+          }
+        photoUrls:
+          {
+            type: array,
+            maxItems: 8,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/PhotoUrl' },
+          }
 
     CatalogModel:
       type: object
@@ -1053,7 +1234,20 @@ components:
       allOf:
         - $ref: '#/components/schemas/CarName'
         - type: object
-          required: [id, shopId, shop, layout, title, category, partsCost, laborCost, photoUrls, performedOn, publishedAt]
+          required:
+            [
+              id,
+              shopId,
+              shop,
+              layout,
+              title,
+              category,
+              partsCost,
+              laborCost,
+              photoUrls,
+              performedOn,
+              publishedAt,
+            ]
           properties:
             id: { $ref: '#/components/schemas/Id' }
             shopId: { $ref: '#/components/schemas/Id' }
@@ -1090,7 +1284,13 @@ components:
         description: { type: string, maxLength: 2000 }
         partsCost: { $ref: '#/components/schemas/Yen' }
         laborCost: { $ref: '#/components/schemas/Yen' }
-        photoUrls: { type: array, maxItems: 8, uniqueItems: true, items: { $ref: '#/components/schemas/PhotoUrl' } }
+        photoUrls:
+          {
+            type: array,
+            maxItems: 8,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/PhotoUrl' },
+          }
         performedOn: { $ref: '#/components/schemas/CalendarDate' }
 
     HistogramBin:
@@ -1258,7 +1458,18 @@ components:
 
     User:
       type: object
-      required: [id, email, role, displayName, phone, language, remindersEnabled, reminderLeadDays, createdAt]
+      required:
+        [
+          id,
+          email,
+          role,
+          displayName,
+          phone,
+          language,
+          remindersEnabled,
+          reminderLeadDays,
+          createdAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: string }
@@ -1286,7 +1497,13 @@ components:
         pushToken: { type: string, maxLength: 1024, pattern: '^[A-Za-z0-9_:-]+$' }
         pushPlatform: { $ref: '#/components/schemas/PushPlatform' }
         remindersEnabled: { type: boolean }
-        reminderLeadDays: { type: array, maxItems: 3, uniqueItems: true, items: { $ref: '#/components/schemas/LeadDays' } }
+        reminderLeadDays:
+          {
+            type: array,
+            maxItems: 3,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/LeadDays' },
+          }
 
     VehicleDescription:
       description: >-
@@ -1387,13 +1604,30 @@ components:
 
     Booking:
       type: object
-      required: [id, userId, shopId, shop, vehicle, service, preferredSlots, note, contactName, contactPhone, status, isPast, createdAt, updatedAt]
+      required:
+        [
+          id,
+          userId,
+          shopId,
+          shop,
+          vehicle,
+          service,
+          preferredSlots,
+          note,
+          contactName,
+          contactPhone,
+          status,
+          isPast,
+          createdAt,
+          updatedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
         shopId: { $ref: '#/components/schemas/Id' }
         shop: { $ref: '#/components/schemas/ShopSummary' }
-        vehicleId: { type: string, format: uuid, description: 'Absent once the vehicle is deleted.' }
+        vehicleId:
+          { type: string, format: uuid, description: 'Absent once the vehicle is deleted.' }
         vehicle: { $ref: '#/components/schemas/VehicleDescription' }
         service: { $ref: '#/components/schemas/Purpose' }
         category: { $ref: '#/components/schemas/WorkCategory' }
@@ -1405,12 +1639,26 @@ components:
         contactName: { type: string }
         contactPhone: { type: string }
         status: { $ref: '#/components/schemas/BookingStatus' }
-        isPast: { type: boolean, description: 'Declined, cancelled or completed; requested with every slot passed; or confirmed for a day that is over.' }
+        isPast:
+          {
+            type: boolean,
+            description: 'Declined, cancelled or completed; requested with every slot passed; or confirmed for a day that is over.',
+          }
         declineReason: { type: string }
         shopMessage: { type: string }
-        cancelDeadline: { type: string, format: date-time, description: 'The last instant at which a confirmed booking can be cancelled.' }
+        cancelDeadline:
+          {
+            type: string,
+            format: date-time,
+            description: 'The last instant at which a confirmed booking can be cancelled.',
+          }
         reviewRating: { type: integer, description: 'Present once the booking is reviewed.' }
-        slotBookingCounts: { type: array, items: { type: integer }, description: 'For staff, on a requested booking: the confirmed bookings that hold each preferred slot.' }
+        slotBookingCounts:
+          {
+            type: array,
+            items: { type: integer },
+            description: 'For staff, on a requested booking: the confirmed bookings that hold each preferred slot.',
+          }
         createdAt: { type: string, format: date-time }
         confirmedAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
@@ -1441,7 +1689,8 @@ components:
         service: { $ref: '#/components/schemas/Purpose' }
         category: { $ref: '#/components/schemas/WorkCategory' }
         couponId: { $ref: '#/components/schemas/Id' }
-        preferredSlots: { type: array, minItems: 3, maxItems: 3, items: { type: string, format: date-time } }
+        preferredSlots:
+          { type: array, minItems: 3, maxItems: 3, items: { type: string, format: date-time } }
         note: { type: string, maxLength: 500 }
         contactName: { type: string, maxLength: 50 }
         contactPhone: { type: string, maxLength: 32 }
