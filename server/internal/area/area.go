@@ -11,6 +11,14 @@ type Area struct {
 	CityKana     string
 	Lat          float64
 	Lng          float64
+	PostalCode   string `gorm:"->"` // Set only in a lookup by postal code.
+}
+
+// Prefecture is one of Japan's 47 prefectures. Code is its 2-digit JIS code.
+type Prefecture struct {
+	Code   string
+	Name   string
+	NameEn string
 }
 
 // PostalCode links a 7-digit code to an area. One code can span several areas.

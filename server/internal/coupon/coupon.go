@@ -34,12 +34,13 @@ type Offer struct {
 // Coupon is an offer that a shop publishes.
 type Coupon struct {
 	Offer
-	ID     entity.ID
-	ShopID entity.ID
-	Shop   shop.Shop `gorm:"->"`
-	Lat    float64   // The shop's position; a foreign key keeps it current.
-	Lng    float64
-	Active bool
+	ID        entity.ID
+	ShopID    entity.ID
+	Shop      shop.Shop `gorm:"->"`
+	Lat       float64   // The shop's position; a foreign key keeps it current.
+	Lng       float64
+	Active    bool
+	Proximity float64 `gorm:"->"` // The sort key of a search result; see geo.Point.Proximity.
 }
 
 // IsValidOn reports whether date lies within the validity period, both ends included.

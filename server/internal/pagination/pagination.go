@@ -24,6 +24,7 @@ var ErrInvalidCursor = apperror.NewInvalidField("cursor", "invalid_value")
 type Page[Item any] struct {
 	Items      []Item
 	NextCursor *string
+	TotalCount *int // Set on the first page of a list that counts its items.
 }
 
 // NewPage builds a page from up to QueryLimit rows. getKey returns the sort key that the next page continues after.
