@@ -1,0 +1,54 @@
+package areaimport
+
+import (
+	"archive/zip"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+	"strings"
+
+	"golang.org/x/text/encoding/unicode"
+
+	"machipit/server/internal/csvtable"
+)
+
+// parseFile passes the text of path to parse, and names path in any error.
+func parseFile[Content any](path string, parse func(text string) (Content, error)) (content Content, err error) {
+	text, err := readText(path)
+	if err == nil {
+		content, err = parse(text)
+	}
+	if err != nil {
+		return content, fmt.Errorf("%s: %w", path, err)
+	}
+	return content, nil
+}
+
+func readText(path string) (string, error) {
+	if !strings.EqualFold(filepath.Ext(path), ".zip") {
+		return decodeFile(os.DirFS(filepath.Dir(path)), filepath.Base(path))
+	}
+	archive, err := zip.OpenReader(path)
+	if err != nil {
+		return "", err
+	}
+	defer archive.Close()
+	names, err := fs.Glob(archive, "*.[cC][sS][vV]")
+	if err != nil {
+		return "", err
+	}
+	if len(names) != 1 {
+		return "", fmt.Errorf("expected 1 CSV file at the top level of the archive, found %d", len(names))
+	}
+	return decodeFile(archive, names[0])
+}
+
+func decodeFile(files fs.FS, name string) (string, error) {
+	file, err := files.Open(name)
+	if err != nil {
+		return "", err
+	}
+	defer file.Close()
+	return csvtable.Decode(file, unicode.UTF8)
+}
