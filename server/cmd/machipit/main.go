@@ -25,6 +25,6 @@ func newRootCommand() *cobra.Command {
 		Short:        "Machipit's API server and operator commands",
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newImportAreasCommand(), newImportShopsCommand())
 	return root
 }

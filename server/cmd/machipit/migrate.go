@@ -1,10 +1,11 @@
 package main
 
 import (
+	"fmt"
+
 	"github.com/spf13/cobra"
 
 	"machipit/server/internal/postgres"
-	"machipit/server/migrations"
 )
 
 func newMigrateCommand() *cobra.Command {
@@ -13,8 +14,9 @@ func newMigrateCommand() *cobra.Command {
 		Short: "Bring the database schema up to date",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return withDatabase(command.Context(), func(database *postgres.Database) error {
-				return migrations.Apply(command.Context(), database.SQL)
+			return withDatabase(command.Context(), func(*postgres.Database) error {
+				fmt.Fprintln(command.OutOrStdout(), "The database schema is up to date.")
+				return nil
 			})
 		},
 	}

@@ -11,9 +11,10 @@ import (
 
 	"machipit/server/internal/config"
 	"machipit/server/internal/postgres"
+	"machipit/server/migrations"
 )
 
-// withDatabase runs action with the database at DATABASE_URL.
+// withDatabase migrates the database at DATABASE_URL and runs action with it.
 func withDatabase(ctx context.Context, action func(*postgres.Database) error) error {
 	settings, err := config.Load[config.Storage]()
 	if err != nil {
@@ -22,6 +23,9 @@ func withDatabase(ctx context.Context, action func(*postgres.Database) error) er
 	database, err := postgres.Open(ctx, settings.DatabaseURL)
 	if err != nil {
 		return err
+	}
+	if err := migrations.Apply(ctx, database.SQL); err != nil {
+		return errors.Join(err, database.Close())
 	}
 	return errors.Join(action(database), database.Close())
 }

@@ -15,6 +15,8 @@ var ErrEmptyCell = errors.New("the cell is empty")
 type Table struct {
 	Rows           []Row
 	IgnoredHeaders []string // The headers that match no Column.
+
+	header *header
 }
 
 // Row is a record whose cells are addressed by Column.
@@ -44,7 +46,7 @@ func ParseTable(text string, columns ...*Column) (Table, error) {
 		return Table{}, err
 	}
 	rows, err := toRows(records[best.recordIndex+1:], &best)
-	return Table{Rows: rows, IgnoredHeaders: best.listIgnoredHeaders(columns)}, err
+	return Table{Rows: rows, IgnoredHeaders: best.listIgnoredHeaders(columns), header: &best}, err
 }
 
 func toRows(records []Record, header *header) ([]Row, error) {
@@ -64,6 +66,11 @@ func toRows(records []Record, header *header) ([]Row, error) {
 		return nil, fmt.Errorf("there is no data below the header in row %d", header.RowNumber)
 	}
 	return rows, JoinErrors(failures)
+}
+
+// HasAnyColumn reports whether the header names at least one of columns.
+func (t Table) HasAnyColumn(columns ...*Column) bool {
+	return slices.ContainsFunc(columns, func(column *Column) bool { return t.header.cellIndexes[column] != nil })
 }
 
 // Get returns the row's cell in column, or "" when the file lacks the column.
