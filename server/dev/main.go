@@ -49,13 +49,16 @@ func runServer(ctx context.Context, resetDatabase, seedOnly bool) error {
 	}
 	defer bucket.Close()
 
-	devClock := &fake.Clock{}
+	slog.SetLogLoggerLevel(settings.LogLevel)
+	devClock, mailer, pushes := &fake.Clock{}, &fake.Mailer{Output: os.Stdout}, &fake.PushRecorder{}
 	instance, err := application.New(application.Dependencies{
-		Config:   settings.Server,
-		Database: database,
-		Bucket:   bucket,
-		Clock:    devClock,
-		Logger:   slog.Default(),
+		Config:      settings.Server,
+		Database:    database,
+		Bucket:      bucket,
+		Clock:       devClock,
+		Mailer:      mailer,
+		PushSenders: pushes.NewSenders(),
+		Logger:      slog.Default(),
 	})
 	if err != nil {
 		return err
@@ -64,7 +67,8 @@ func runServer(ctx context.Context, resetDatabase, seedOnly bool) error {
 		return err
 	}
 
-	instance.Router.Pre(middleware.CORS(settings.PreviewOrigins...))
+	routes := devRoutes{clock: devClock, mailer: mailer, pushes: pushes, reminders: instance.Handler.Reminders}
+	instance.Router.Pre(middleware.CORS(settings.PreviewOrigins...), routes.newMiddleware())
 	listener, err := application.Listen(ctx, settings.HTTPAddr)
 	if err != nil {
 		return err

@@ -19,6 +19,7 @@ func loadSettings() (devSettings, error) {
 	environment := map[string]string{
 		"DATABASE_URL":     "postgres:///machipit_dev",
 		"PHOTO_BUCKET_URL": "file://./.data/photos?create_dir=true&no_tmp_dir=true",
+		"SIGN_IN_SECRET":   "a secret for development databases only",
 	}
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	return env.ParseAsWithOptions[devSettings](env.Options{Environment: environment})

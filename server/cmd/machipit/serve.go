@@ -11,8 +11,9 @@ import (
 	"machipit/server/internal/application"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/config"
+	"machipit/server/internal/mail"
 	"machipit/server/internal/postgres"
-	"machipit/server/migrations"
+	"machipit/server/internal/push"
 )
 
 func newServeCommand() *cobra.Command {
@@ -21,7 +22,7 @@ func newServeCommand() *cobra.Command {
 		Short: "Migrate the database, then run the API and its background workers",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			settings, err := config.Load[config.Server]()
+			settings, err := config.LoadProduction()
 			if err != nil {
 				return err
 			}
@@ -35,17 +36,24 @@ func newServeCommand() *cobra.Command {
 	}
 }
 
-func runServer(ctx context.Context, settings config.Server, database *postgres.Database, bucket *blob.Bucket) error {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
-	if err := migrations.Apply(ctx, database.SQL); err != nil {
+func runServer(ctx context.Context, settings config.Production, database *postgres.Database, bucket *blob.Bucket) error {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))
+	mailer, err := mail.NewSMTP(settings.SMTP)
+	if err != nil {
+		return err
+	}
+	pushSenders, err := push.NewSenders(settings.APNs, settings.FCM, clock.System{})
+	if err != nil {
 		return err
 	}
 	instance, err := application.New(application.Dependencies{
-		Config:   settings,
-		Database: database,
-		Bucket:   bucket,
-		Clock:    clock.System{},
-		Logger:   slog.Default(),
+		Config:      settings.Server,
+		Database:    database,
+		Bucket:      bucket,
+		Clock:       clock.System{},
+		Mailer:      mailer,
+		PushSenders: pushSenders,
+		Logger:      slog.Default(),
 	})
 	if err != nil {
 		return err

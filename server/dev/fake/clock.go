@@ -24,6 +24,11 @@ func (c *Clock) Set(instant time.Time) {
 	c.instant.Store(&instant)
 }
 
+// Reset makes the clock follow the system clock again.
+func (c *Clock) Reset() {
+	c.instant.Store(nil)
+}
+
 // Advance stops the clock at its current time plus duration.
 func (c *Clock) Advance(duration time.Duration) {
 	c.Set(c.Now().Add(duration))

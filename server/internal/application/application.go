@@ -4,6 +4,8 @@ package application
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -12,78 +14,52 @@ import (
 
 	"github.com/labstack/echo/v5"
 	"github.com/riverqueue/river"
-	"github.com/riverqueue/river/riverdriver/riverdatabasesql"
 	"gocloud.dev/blob"
 
-	"machipit/server/internal/account"
-	"machipit/server/internal/ad"
-	"machipit/server/internal/area"
-	"machipit/server/internal/article"
-	"machipit/server/internal/auth"
-	"machipit/server/internal/booking"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/config"
-	"machipit/server/internal/coupon"
 	"machipit/server/internal/httpapi"
-	"machipit/server/internal/notification"
-	"machipit/server/internal/photo"
+	"machipit/server/internal/jobs"
+	"machipit/server/internal/mail"
 	"machipit/server/internal/postgres"
-	"machipit/server/internal/reminder"
-	"machipit/server/internal/report"
-	"machipit/server/internal/review"
-	"machipit/server/internal/shop"
-	"machipit/server/internal/vehicle"
-	"machipit/server/internal/workrecord"
+	"machipit/server/internal/push"
 )
 
 const shutdownTimeout = 15 * time.Second
 
 // Dependencies are what an entry point hands in.
 type Dependencies struct {
-	Config   config.Server
-	Database *postgres.Database
-	Bucket   *blob.Bucket
-	Clock    clock.Clock
-	Logger   *slog.Logger
+	Config      config.Server
+	Database    *postgres.Database
+	Bucket      *blob.Bucket
+	Clock       clock.Clock
+	Mailer      mail.Sender
+	PushSenders map[push.Platform]push.Sender
+	Logger      *slog.Logger
 }
 
 // Application is one server instance.
 type Application struct {
 	Handler *httpapi.Handler
 	Router  *echo.Echo
+	Jobs    *river.Client[*sql.Tx]
 }
 
-// New builds the services and the router.
+// New builds the services, the job client and the router.
 func New(dependencies Dependencies) (*Application, error) {
-	db, now := dependencies.Database.GORM, dependencies.Clock
-	jobs, err := river.NewClient(riverdatabasesql.New(dependencies.Database.SQL), &river.Config{Logger: dependencies.Logger})
+	handler := newHandler(dependencies)
+	jobClient, err := jobs.NewClient(dependencies.Database, dependencies.PushSenders, newTasks(handler), dependencies.Logger)
 	if err != nil {
-		return nil, fmt.Errorf("create job client: %w", err)
+		return nil, err
 	}
-	notifications := &notification.Service{DB: db, Clock: now, Jobs: jobs}
-	handler := &httpapi.Handler{
-		Database:      dependencies.Database,
-		Accounts:      &account.Service{DB: db, Clock: now},
-		Ads:           &ad.Service{DB: db},
-		Areas:         &area.Service{DB: db},
-		Articles:      &article.Service{DB: db, Clock: now},
-		Auth:          &auth.Service{DB: db, Clock: now},
-		Bookings:      &booking.Service{DB: db, Clock: now, Notifications: notifications},
-		Coupons:       &coupon.Service{DB: db, Clock: now},
-		Notifications: notifications,
-		Photos:        &photo.Service{DB: db, Clock: now, Bucket: dependencies.Bucket},
-		Reminders:     &reminder.Service{DB: db, Clock: now, Notifications: notifications},
-		Reports:       &report.Service{DB: db, Clock: now},
-		Reviews:       &review.Service{DB: db, Clock: now},
-		Shops:         &shop.Service{DB: db, Clock: now},
-		Vehicles:      &vehicle.Service{DB: db, Clock: now},
-		WorkRecords:   &workrecord.Service{DB: db, Clock: now},
-	}
+	// Assigned last, because the client's tasks call the services that queue jobs with it.
+	handler.Notifications.Jobs = jobClient
+
 	router, err := httpapi.NewRouter(handler, dependencies.Logger, dependencies.Config.TrustedProxies)
 	if err != nil {
 		return nil, err
 	}
-	return &Application{Handler: handler, Router: router}, nil
+	return &Application{Handler: handler, Router: router, Jobs: jobClient}, nil
 }
 
 // Listen opens the TCP listener for address, the value of HTTP_ADDR.
@@ -95,8 +71,15 @@ func Listen(ctx context.Context, address string) (net.Listener, error) {
 	return listener, nil
 }
 
-// Serve handles requests until ctx is cancelled, then waits for those in progress.
+// Serve handles requests and jobs until ctx is cancelled, then waits for those in progress.
 func (a *Application) Serve(ctx context.Context, listener net.Listener) error {
+	if err := a.Jobs.Start(ctx); err != nil {
+		return fmt.Errorf("start workers: %w", err)
+	}
+	return errors.Join(a.serveRequests(ctx, listener), a.Jobs.Stop(context.WithoutCancel(ctx)))
+}
+
+func (a *Application) serveRequests(ctx context.Context, listener net.Listener) error {
 	return echo.StartConfig{
 		Listener:        listener,
 		HideBanner:      true,

@@ -2,6 +2,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
@@ -52,9 +53,7 @@ func (s *Service) FindSession(ctx context.Context, token string) (Session, error
 	db := s.DB.WithContext(ctx)
 
 	var session Session
-	err := db.Joins("User").
-		Where("token_hash = ? AND last_used_at > ?", hashToken(token), now.Add(-sessionIdleTimeout)).
-		Take(&session).Error
+	err := db.Joins("User").Where("token_hash = ?", hashToken(token)).Take(&session).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Session{}, apperror.ErrUnauthenticated
 	}
@@ -62,12 +61,25 @@ func (s *Service) FindSession(ctx context.Context, token string) (Session, error
 		return Session{}, fmt.Errorf("find session: %w", err)
 	}
 
-	if now.Sub(session.LastUsedAt) > lastUsedResolution {
+	idleDuration := now.Sub(session.LastUsedAt)
+	if idleDuration >= sessionIdleTimeout {
+		// The app signs out on this error, so pushes to its phone stop too.
+		return Session{}, cmp.Or[error](s.DeleteSession(ctx, session.ID), apperror.ErrUnauthenticated)
+	}
+	if idleDuration > lastUsedResolution {
 		if err := db.Model(&Session{}).Where("id = ?", session.ID).Update("last_used_at", now).Error; err != nil {
 			return Session{}, fmt.Errorf("update last_used_at of session %s: %w", session.ID, err)
 		}
 	}
 	return session, nil
+}
+
+// DeleteSession signs the session out, which also stops pushes to its phone.
+func (s *Service) DeleteSession(ctx context.Context, sessionID entity.ID) error {
+	if err := s.DB.WithContext(ctx).Where("id = ?", sessionID).Delete(&Session{}).Error; err != nil {
+		return fmt.Errorf("delete session %s: %w", sessionID, err)
+	}
+	return nil
 }
 
 func hashToken(token string) []byte {

@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"log/slog"
 	"net/netip"
 
 	"github.com/caarlos0/env/v11"
@@ -19,6 +20,8 @@ type Server struct {
 	Storage
 	HTTPAddr       string         `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	SignIn         SignIn
 }
 
 // Load reads one of this package's structs from the environment.

@@ -8,6 +8,7 @@ import (
 
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/clock"
@@ -23,8 +24,19 @@ type Service struct {
 
 // Send writes message to each recipient's inbox and queues its pushes, in the transaction tx.
 func (s *Service) Send(ctx context.Context, tx *gorm.DB, recipients []account.User, message Message) error {
-	rows := make([]Notification, len(recipients))
+	recipientIDs := make([]entity.ID, len(recipients))
 	for index, recipient := range recipients {
+		recipientIDs[index] = recipient.ID
+	}
+	// Without the lock, a recipient who deletes their account now would fail the caller's transaction.
+	var existingRecipients []account.User
+	err := tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Where("id IN ?", recipientIDs).Order("id").Find(&existingRecipients).Error
+	if err != nil {
+		return fmt.Errorf("lock %d recipients: %w", len(recipients), err)
+	}
+
+	rows := make([]Notification, len(existingRecipients))
+	for index, recipient := range existingRecipients {
 		rows[index] = New(recipient, message, s.Clock.Now())
 	}
 	return s.SendBatch(ctx, tx, rows)

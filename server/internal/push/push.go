@@ -48,3 +48,23 @@ type RateLimitError struct {
 func (e *RateLimitError) Error() string {
 	return fmt.Sprintf("push rate limit reached; retry after %s", e.RetryAfter)
 }
+
+// alert is the visible text of a push. APNs and FCM use the same field names.
+type alert struct {
+	Title string `json:"title"`
+	Body  string `json:"body"`
+}
+
+// newAlert truncates the text so that the payload stays under 4,096 bytes, even if JSON escapes
+// every character. The inbox holds the full text.
+func newAlert(message Message) alert {
+	const maxTitleLength, maxBodyLength = 100, 300
+	return alert{Title: truncateText(message.Title, maxTitleLength), Body: truncateText(message.Body, maxBodyLength)}
+}
+
+func truncateText(text string, maxLength int) string {
+	if characters := []rune(text); len(characters) > maxLength {
+		return string(characters[:maxLength-1]) + "…"
+	}
+	return text
+}

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/require"
 	"gocloud.dev/blob/memblob"
 	"gorm.io/gorm"
@@ -13,6 +14,7 @@ import (
 	"machipit/server/dev/fake"
 	"machipit/server/internal/application"
 	"machipit/server/internal/clock"
+	"machipit/server/internal/config"
 	"machipit/server/test/testdb"
 )
 
@@ -25,25 +27,37 @@ var Today = clock.DateInJapan(StartTime)
 // Server is an application on its own database, with a stopped clock.
 type Server struct {
 	*application.Application
-	DB    *gorm.DB
-	Clock *fake.Clock
+	DB     *gorm.DB
+	Clock  *fake.Clock
+	Mailer *fake.Mailer
+	Pushes *fake.PushRecorder
 
 	t *testing.T
 }
 
-// New builds a server that lives until t ends.
-func New(t *testing.T) *Server {
+// New builds a server that lives until t ends. Its workers do not run until DeliverPushes is called.
+func New(t *testing.T, overrides ...func(*application.Dependencies)) *Server {
 	t.Helper()
 	database := testdb.Open(t, testdb.Create(t))
 	testClock := &fake.Clock{}
 	testClock.Set(StartTime)
-
-	instance, err := application.New(application.Dependencies{
-		Database: database,
-		Bucket:   memblob.OpenBucket(nil),
-		Clock:    testClock,
-		Logger:   slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-	})
+	mailer, pushes := &fake.Mailer{Output: t.Output()}, &fake.PushRecorder{}
+	signIn, err := env.ParseAsWithOptions[config.SignIn](env.Options{Environment: map[string]string{"SIGN_IN_SECRET": "test secret"}})
 	require.NoError(t, err)
-	return &Server{Application: instance, DB: database.GORM, Clock: testClock, t: t}
+
+	dependencies := application.Dependencies{
+		Config:      config.Server{SignIn: signIn},
+		Database:    database,
+		Bucket:      memblob.OpenBucket(nil),
+		Clock:       testClock,
+		Mailer:      mailer,
+		PushSenders: pushes.NewSenders(),
+		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+	}
+	for _, override := range overrides {
+		override(&dependencies)
+	}
+	instance, err := application.New(dependencies)
+	require.NoError(t, err)
+	return &Server{Application: instance, DB: dependencies.Database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
 }

@@ -1,0 +1,202 @@
+package httpapi_test
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"net/netip"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"machipit/server/internal/application"
+	"machipit/server/internal/mail"
+	"machipit/server/test/testserver"
+)
+
+// countSignInStatuses sends requestCount requests at once and counts their responses by status.
+func countSignInStatuses(requestCount int, send func(index int) testserver.Response) map[int]int {
+	statuses := make([]int, requestCount)
+	var requests sync.WaitGroup
+	for index := range requestCount {
+		requests.Go(func() { statuses[index] = send(index).Status })
+	}
+	requests.Wait()
+
+	countByStatus := map[int]int{}
+	for _, status := range statuses {
+		countByStatus[status]++
+	}
+	return countByStatus
+}
+
+func newSignInInstances(t *testing.T) [2]*testserver.Server {
+	first := testserver.New(t)
+	second := testserver.New(t, func(dependencies *application.Dependencies) { dependencies.Database = first.Handler.Database })
+	return [2]*testserver.Server{first, second}
+}
+
+// newSignInServerBehindProxy allows codesPerIP codes and trusts the address that test requests come from.
+func newSignInServerBehindProxy(t *testing.T, codesPerIP int) *testserver.Server {
+	return testserver.New(t, func(dependencies *application.Dependencies) {
+		dependencies.Config.SignIn.CodesPerIP = codesPerIP
+		dependencies.Config.TrustedProxies = []netip.Prefix{netip.MustParsePrefix("192.0.2.0/24")}
+	})
+}
+
+func failSignIn(server *testserver.Server, attemptCount int) {
+	for range attemptCount {
+		verifySignInCode(server.AsGuest(), incorrectSignInCode).RequireProblem(http.StatusUnprocessableEntity, "sign_in_code_incorrect")
+	}
+}
+
+func exhaustSignInFailures(server *testserver.Server) {
+	for range 2 {
+		receiveSignInCode(server)
+		failSignIn(server, 5)
+	}
+}
+
+type failingMailer struct{ err error }
+
+func (m failingMailer) Send(context.Context, mail.Message) error { return m.err }
+
+func TestSignInCodeWorksOnTheFifthAttempt(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	code := receiveSignInCode(server)
+
+	failSignIn(server, 4)
+
+	verifySignInCode(server.AsGuest(), code).RequireStatus(http.StatusOK)
+}
+
+func TestSignInCodeIsInvalidAfterFiveFailures(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	code := receiveSignInCode(server)
+
+	failSignIn(server, 5)
+
+	verifySignInCode(server.AsGuest(), code).RequireProblem(http.StatusUnprocessableEntity, "sign_in_code_expired")
+}
+
+func TestAttemptLimitHoldsAcrossConcurrentInstances(t *testing.T) {
+	t.Parallel()
+	instances := newSignInInstances(t)
+	receiveSignInCode(instances[0])
+
+	countSignInStatuses(30, func(index int) testserver.Response {
+		return verifySignInCode(instances[index%2].AsGuest(), incorrectSignInCode)
+	})
+
+	assert.Equal(t, 5, instances[0].CountRows("sign_in_failures"))
+}
+
+func TestTenFailuresAcrossResendsBlockTheEmail(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	exhaustSignInFailures(server)
+
+	verifySignInCode(server.AsGuest(), receiveSignInCode(server)).RequireProblem(http.StatusTooManyRequests, "too_many_sign_in_attempts")
+}
+
+func TestBlockedEmailSignsInAfterAnHour(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	exhaustSignInFailures(server)
+
+	server.Clock.Advance(time.Hour)
+
+	verifySignInCode(server.AsGuest(), receiveSignInCode(server)).RequireStatus(http.StatusOK)
+}
+
+func TestCodeLimitHoldsAcrossConcurrentInstances(t *testing.T) {
+	t.Parallel()
+	instances := newSignInInstances(t)
+
+	countByStatus := countSignInStatuses(20, func(index int) testserver.Response {
+		return requestSignInCode(instances[index%2].AsGuest(), signInEmail)
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 5, http.StatusTooManyRequests: 15}, countByStatus)
+}
+
+func TestCodeLimitHoldsAcrossConcurrentIPAddresses(t *testing.T) {
+	t.Parallel()
+	guest := newSignInServerBehindProxy(t, 100).AsGuest()
+
+	countByStatus := countSignInStatuses(20, func(index int) testserver.Response {
+		return requestSignInCode(guest.WithHeader("X-Forwarded-For", fmt.Sprintf("203.0.113.%d", index)), signInEmail)
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 5, http.StatusTooManyRequests: 15}, countByStatus)
+}
+
+func TestCodeLimitSaysWhenTheOldestCodeLeavesTheHour(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	for range 5 {
+		receiveSignInCode(server)
+		server.Clock.Advance(9 * time.Minute)
+	}
+
+	problem := requestSignInCode(server.AsGuest(), signInEmail).RequireProblem(http.StatusTooManyRequests, "too_many_sign_in_codes")
+
+	assert.Equal(t, "Too many codes requested. Try again in 15 min.", problem.Detail)
+	server.Clock.Advance(15 * time.Minute)
+	requestSignInCode(server.AsGuest(), signInEmail).RequireStatus(http.StatusNoContent)
+}
+
+func TestIPLimitIgnoresForwardedForFromAnUntrustedPeer(t *testing.T) {
+	t.Parallel()
+	guest := testserver.New(t, func(dependencies *application.Dependencies) { dependencies.Config.SignIn.CodesPerIP = 3 }).AsGuest()
+
+	countByStatus := countSignInStatuses(10, func(index int) testserver.Response {
+		return requestSignInCode(guest.WithHeader("X-Forwarded-For", fmt.Sprintf("203.0.113.%d", index)), fmt.Sprintf("%d@example.com", index))
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 3, http.StatusTooManyRequests: 7}, countByStatus)
+}
+
+func TestIPLimitCountsAnIPv6PrefixAsOneAddress(t *testing.T) {
+	t.Parallel()
+	guest := newSignInServerBehindProxy(t, 1).AsGuest()
+
+	requestSignInCode(guest.WithHeader("X-Forwarded-For", "2001:db8:0:1::1"), "a@example.com").RequireStatus(http.StatusNoContent)
+	requestSignInCode(guest.WithHeader("X-Forwarded-For", "2001:db8:0:1::2"), "b@example.com").RequireStatus(http.StatusTooManyRequests)
+	requestSignInCode(guest.WithHeader("X-Forwarded-For", "2001:db8:0:2::1"), "c@example.com").RequireStatus(http.StatusNoContent)
+}
+
+func TestMailOutageDoesNotCountTowardsTheCodeLimit(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Handler.Auth.Mailer = failingMailer{errors.New("connection refused")}
+
+	for range 6 {
+		requestSignInCode(server.AsGuest(), signInEmail).RequireProblem(http.StatusServiceUnavailable, "mail_unavailable")
+	}
+}
+
+func TestFailedResendKeepsThePreviousCode(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	code := receiveSignInCode(server)
+	server.Handler.Auth.Mailer = failingMailer{errors.New("connection refused")}
+
+	requestSignInCode(server.AsGuest(), signInEmail).RequireStatus(http.StatusServiceUnavailable)
+
+	verifySignInCode(server.AsGuest(), code).RequireStatus(http.StatusOK)
+}
+
+func TestUnknownMailboxIsReportedOnTheEmailField(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	server.Handler.Auth.Mailer = failingMailer{mail.ErrUnknownRecipient}
+
+	requestSignInCode(server.AsGuest(), signInEmail).RequireFieldError("email", "email_undeliverable")
+}

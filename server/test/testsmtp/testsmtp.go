@@ -1,0 +1,111 @@
+// Package testsmtp runs an SMTP server on loopback that records the mail it receives.
+package testsmtp
+
+import (
+	"io"
+	"mime"
+	"mime/quotedprintable"
+	"net"
+	netmail "net/mail"
+	"regexp"
+	"slices"
+	"strconv"
+	"sync"
+	"testing"
+
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+
+	"machipit/server/internal/mail"
+)
+
+var signInCodePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
+
+// Server is a running SMTP server.
+type Server struct {
+	Port int
+
+	mutex          sync.Mutex
+	messages       []mail.Message
+	checkRecipient func(address string) error
+}
+
+// Start runs a server until t ends. It offers no TLS unless one of overrides configures it.
+func Start(t testing.TB, overrides ...func(*smtp.Server)) *Server {
+	t.Helper()
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	server := &Server{Port: listener.Addr().(*net.TCPAddr).Port}
+
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
+	for _, override := range overrides {
+		override(smtpServer)
+	}
+	go func() { _ = smtpServer.Serve(listener) }() // Serve returns when the clean-up closes the server.
+	t.Cleanup(func() { smtpServer.Close() })
+	return server
+}
+
+// Environment returns the variables that point `machipit serve` at the server.
+func (s *Server) Environment() []string {
+	return []string{"SMTP_HOST=127.0.0.1", "SMTP_PORT=" + strconv.Itoa(s.Port), "SMTP_SECURITY=none", "SMTP_FROM=Machipit <no-reply@example.com>"}
+}
+
+// Messages returns the decoded messages received so far, oldest first.
+func (s *Server) Messages() []mail.Message {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return slices.Clone(s.messages)
+}
+
+// SetRecipientCheck makes check answer each RCPT command. It can block. nil accepts every recipient.
+func (s *Server) SetRecipientCheck(check func(address string) error) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.checkRecipient = check
+}
+
+// FindSignInCode returns the six-digit code in the body of a sign-in mail.
+func FindSignInCode(body string) string {
+	return signInCodePattern.FindString(body)
+}
+
+type session struct {
+	server    *Server
+	recipient string
+}
+
+func (*session) Mail(string, *smtp.MailOptions) error { return nil }
+func (*session) Reset()                               {}
+func (*session) Logout() error                        { return nil }
+
+func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
+	s.recipient = address
+	s.server.mutex.Lock()
+	check := s.server.checkRecipient
+	s.server.mutex.Unlock()
+	if check == nil {
+		return nil
+	}
+	return check(address)
+}
+
+func (s *session) Data(content io.Reader) error {
+	parsed, err := netmail.ReadMessage(content)
+	if err != nil {
+		return err
+	}
+	subject, err := new(mime.WordDecoder).DecodeHeader(parsed.Header.Get("Subject"))
+	if err != nil {
+		return err
+	}
+	body, err := io.ReadAll(quotedprintable.NewReader(parsed.Body))
+	if err != nil {
+		return err
+	}
+
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	s.server.messages = append(s.server.messages, mail.Message{To: s.recipient, Subject: subject, Body: string(body)})
+	return nil
+}
