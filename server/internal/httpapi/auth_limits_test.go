@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/http"
 	"net/netip"
-	"sync"
 	"testing"
 	"time"
 
@@ -16,22 +15,6 @@ import (
 	"machipit/server/internal/mail"
 	"machipit/server/test/testserver"
 )
-
-// countSignInStatuses sends requestCount requests at once and counts their responses by status.
-func countSignInStatuses(requestCount int, send func(index int) testserver.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var requests sync.WaitGroup
-	for index := range requestCount {
-		requests.Go(func() { statuses[index] = send(index).Status })
-	}
-	requests.Wait()
-
-	countByStatus := map[int]int{}
-	for _, status := range statuses {
-		countByStatus[status]++
-	}
-	return countByStatus
-}
 
 func newSignInInstances(t *testing.T) [2]*testserver.Server {
 	first := testserver.New(t)
@@ -89,7 +72,7 @@ func TestAttemptLimitHoldsAcrossConcurrentInstances(t *testing.T) {
 	instances := newSignInInstances(t)
 	receiveSignInCode(instances[0])
 
-	countSignInStatuses(30, func(index int) testserver.Response {
+	testserver.CountConcurrentStatuses(30, func(index int) testserver.Response {
 		return verifySignInCode(instances[index%2].AsGuest(), incorrectSignInCode)
 	})
 
@@ -119,7 +102,7 @@ func TestCodeLimitHoldsAcrossConcurrentInstances(t *testing.T) {
 	t.Parallel()
 	instances := newSignInInstances(t)
 
-	countByStatus := countSignInStatuses(20, func(index int) testserver.Response {
+	countByStatus := testserver.CountConcurrentStatuses(20, func(index int) testserver.Response {
 		return requestSignInCode(instances[index%2].AsGuest(), signInEmail)
 	})
 
@@ -130,7 +113,7 @@ func TestCodeLimitHoldsAcrossConcurrentIPAddresses(t *testing.T) {
 	t.Parallel()
 	guest := newSignInServerBehindProxy(t, 100).AsGuest()
 
-	countByStatus := countSignInStatuses(20, func(index int) testserver.Response {
+	countByStatus := testserver.CountConcurrentStatuses(20, func(index int) testserver.Response {
 		return requestSignInCode(guest.WithHeader("X-Forwarded-For", fmt.Sprintf("203.0.113.%d", index)), signInEmail)
 	})
 
@@ -156,7 +139,7 @@ func TestIPLimitIgnoresForwardedForFromAnUntrustedPeer(t *testing.T) {
 	t.Parallel()
 	guest := testserver.New(t, func(dependencies *application.Dependencies) { dependencies.Config.SignIn.CodesPerIP = 3 }).AsGuest()
 
-	countByStatus := countSignInStatuses(10, func(index int) testserver.Response {
+	countByStatus := testserver.CountConcurrentStatuses(10, func(index int) testserver.Response {
 		return requestSignInCode(guest.WithHeader("X-Forwarded-For", fmt.Sprintf("203.0.113.%d", index)), fmt.Sprintf("%d@example.com", index))
 	})
 

@@ -113,7 +113,7 @@ func TestSignInCodeWorksOnce(t *testing.T) {
 	server := testserver.New(t)
 	code := receiveSignInCode(server)
 
-	countByStatus := countSignInStatuses(8, func(int) testserver.Response { return verifySignInCode(server.AsGuest(), code) })
+	countByStatus := testserver.CountConcurrentStatuses(8, func(int) testserver.Response { return verifySignInCode(server.AsGuest(), code) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusUnprocessableEntity: 7}, countByStatus)
 }

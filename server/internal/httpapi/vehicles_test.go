@@ -104,7 +104,7 @@ func TestVehicleLimitHoldsUnderConcurrentSaves(t *testing.T) {
 	server := testserver.New(t)
 	owner := server.AsUser(server.CreateOwner())
 
-	countByStatus := countSignInStatuses(25, func(int) testserver.Response { return putVehicle(owner, uuid.New(), nil) })
+	countByStatus := testserver.CountConcurrentStatuses(25, func(int) testserver.Response { return putVehicle(owner, uuid.New(), nil) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 20, http.StatusUnprocessableEntity: 5}, countByStatus)
 }

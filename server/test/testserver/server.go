@@ -61,3 +61,11 @@ func New(t *testing.T, overrides ...func(*application.Dependencies)) *Server {
 	require.NoError(t, err)
 	return &Server{Application: instance, DB: dependencies.Database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
 }
+
+// CountRows returns the number of rows in table.
+func (s *Server) CountRows(table string) int {
+	s.t.Helper()
+	var rowCount int64
+	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
+	return int(rowCount)
+}
