@@ -19,14 +19,14 @@ CREATE TABLE bookings (
     decline_reason text NOT NULL,
     shop_message text NOT NULL,
     idempotency_key text,
-    request_hash bytea,
     created_at timestamptz NOT NULL,
     confirmed_at timestamptz,
     updated_at timestamptz NOT NULL,
     UNIQUE (user_id, idempotency_key),
     CHECK (status NOT IN ('confirmed', 'completed') OR confirmed_slot IS NOT NULL)
 );
-CREATE INDEX bookings_shop ON bookings (shop_id, status, confirmed_slot);
+CREATE INDEX bookings_shop_status ON bookings (shop_id, status, confirmed_slot);
+CREATE INDEX bookings_shop_schedule ON bookings (shop_id, scheduled_at, id);
 CREATE INDEX bookings_vehicle ON bookings (vehicle_id);
 
 CREATE TABLE reviews (

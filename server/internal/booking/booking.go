@@ -49,7 +49,6 @@ type Booking struct {
 	DeclineReason   string
 	ShopMessage     string
 	IdempotencyKey  *string
-	RequestHash     []byte
 	CreatedAt       time.Time
 	ConfirmedAt     *time.Time
 	UpdatedAt       time.Time

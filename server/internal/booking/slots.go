@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgtype"
-	"github.com/lib/pq"
 
 	"machipit/server/internal/apperror"
 )
@@ -19,7 +18,12 @@ type Slots []time.Time
 
 // Contains reports whether instant is one of the slots, in any time zone.
 func (s Slots) Contains(instant time.Time) bool {
-	return slices.ContainsFunc(s, instant.Equal)
+	return slices.ContainsFunc(s, func(slot time.Time) bool { return isSameSlot(slot, instant) })
+}
+
+// isSameSlot compares at the precision that PostgreSQL stores.
+func isSameSlot(first, second time.Time) bool {
+	return first.UnixMicro() == second.UnixMicro()
 }
 
 // Validate returns an error for each slot that is past, over 90 days ahead or equal to an earlier choice.
@@ -49,7 +53,8 @@ func (Slots) GormDataType() string {
 
 // Value implements driver.Valuer.
 func (s Slots) Value() (driver.Value, error) {
-	return pq.Array([]time.Time(s)).Value()
+	literal, err := pgtype.NewMap().Encode(pgtype.TimestamptzArrayOID, pgtype.TextFormatCode, []time.Time(s), nil)
+	return string(literal), err
 }
 
 // Scan implements sql.Scanner.
