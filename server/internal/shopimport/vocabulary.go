@@ -10,7 +10,10 @@ import (
 	"machipit/server/internal/worktype"
 )
 
-const listSeparators = ",、，､;；|｜\n"
+const (
+	listSeparators = ",、，､;；|｜\n"
+	maxListLength  = 1000
+)
 
 // spellingReplacer removes the differences between common spellings of one label.
 var spellingReplacer = strings.NewReplacer(" and ", "", "持ち込み", "持込", "持込み", "持込", "取り付け", "取付", "取付け", "取付", "廻り", "回り")
@@ -64,6 +67,9 @@ func newVocabulary[Value ~string](labelsByValue map[Value][]string) vocabulary[V
 // parseList returns the possible values of each label in list. Spaces and "・" occur both inside
 // and between labels, so an item is split by longest match.
 func (v vocabulary[Value]) parseList(list string) ([][]Value, error) {
+	if err := checkLength(list, maxListLength); err != nil {
+		return nil, err
+	}
 	var matches [][]Value
 	for item := range strings.FieldsFuncSeq(list, func(character rune) bool { return strings.ContainsRune(listSeparators, character) }) {
 		item = strings.TrimSpace(item)
@@ -83,13 +89,12 @@ func (v vocabulary[Value]) parseList(list string) ([][]Value, error) {
 	return matches, nil
 }
 
-func (v vocabulary[Value]) findLongestLabel(text string) (longest string) {
-	for label := range v.valuesByLabel {
-		if len(label) > len(longest) && strings.HasPrefix(text, label) {
-			longest = label
-		}
+// findLongestLabel returns the longest label that text starts with, or "".
+func (v vocabulary[Value]) findLongestLabel(text string) string {
+	for text != "" && v.valuesByLabel[text] == nil {
+		text = text[:len(text)-1]
 	}
-	return longest
+	return text
 }
 
 func foldSpelling(label string) string {
