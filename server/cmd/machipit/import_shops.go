@@ -72,12 +72,10 @@ func readShopFile(path string, options importShopsOptions) (shopimport.File, err
 	if err != nil {
 		return shopimport.File{}, fmt.Errorf("--encoding: unknown name %q; use utf-8, shift_jis (which covers CP932) or euc-jp", options.encodingName)
 	}
-	content, err := os.Open(path)
+	content, err := os.ReadFile(path)
 	if err != nil {
 		return shopimport.File{}, err
 	}
-	defer content.Close()
-
 	text, err := csvtable.Decode(content, encoding)
 	if errors.Is(err, csvtable.ErrInvalidEncoding) {
 		err = fmt.Errorf("%w; save the file as \"CSV UTF-8\", or name its encoding, as in --encoding shift_jis", err)

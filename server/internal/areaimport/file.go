@@ -26,29 +26,29 @@ func parseFile[Content any](path string, parse func(text string) (Content, error
 }
 
 func readText(path string) (string, error) {
-	if !strings.EqualFold(filepath.Ext(path), ".zip") {
-		return decodeFile(os.DirFS(filepath.Dir(path)), filepath.Base(path))
+	readFile := os.ReadFile
+	if strings.EqualFold(filepath.Ext(path), ".zip") {
+		readFile = readArchivedCSV
 	}
-	archive, err := zip.OpenReader(path)
+	content, err := readFile(path)
 	if err != nil {
 		return "", err
+	}
+	return csvtable.Decode(content, unicode.UTF8)
+}
+
+func readArchivedCSV(path string) ([]byte, error) {
+	archive, err := zip.OpenReader(path)
+	if err != nil {
+		return nil, err
 	}
 	defer archive.Close()
 	names, err := fs.Glob(archive, "*.[cC][sS][vV]")
 	if err != nil {
-		return "", err
+		return nil, err
 	}
 	if len(names) != 1 {
-		return "", fmt.Errorf("expected 1 CSV file at the top level of the archive, found %d", len(names))
+		return nil, fmt.Errorf("expected 1 CSV file at the top level of the archive, found %d", len(names))
 	}
-	return decodeFile(archive, names[0])
-}
-
-func decodeFile(files fs.FS, name string) (string, error) {
-	file, err := files.Open(name)
-	if err != nil {
-		return "", err
-	}
-	defer file.Close()
-	return csvtable.Decode(file, unicode.UTF8)
+	return fs.ReadFile(archive, names[0])
 }

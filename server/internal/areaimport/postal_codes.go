@@ -24,7 +24,7 @@ const (
 
 // parsePostalCodes returns the distinct pairs of a code and an area. The file has one row per neighbourhood.
 func parsePostalCodes(text string) ([]area.PostalCode, error) {
-	records, err := csvtable.ParseRecords(text, ',')
+	records, err := csvtable.ParseHeaderless(text)
 	if err != nil {
 		return nil, err
 	}

@@ -68,8 +68,8 @@ func (h header) validate(columns []*Column) error {
 	for _, column := range columns {
 		switch indexes := h.cellIndexes[column]; {
 		case len(indexes) == 0 && column.IsRequired:
-			failures = append(failures, fmt.Errorf("the header has no %s column; name one of the columns %s",
-				column.Headers[0], strings.Join(column.Headers, " or ")))
+			failures = append(failures, fmt.Errorf("the header has no %s column (accepted names: %s)",
+				column.Headers[0], strings.Join(column.Headers, ", ")))
 		case len(indexes) > 1:
 			failures = append(failures, fmt.Errorf("row %d: columns %d (%s) and %d (%s) are both the %s column; rename one",
 				h.RowNumber, indexes[0]+1, h.Cells[indexes[0]], indexes[1]+1, h.Cells[indexes[1]], column.Headers[0]))

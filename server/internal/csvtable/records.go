@@ -17,7 +17,10 @@ import (
 )
 
 // ErrInvalidEncoding reports bytes that are not text in the given encoding.
-var ErrInvalidEncoding = errors.New("invalid text")
+var ErrInvalidEncoding = errors.New("unreadable text")
+
+// delimiters are the cell separators that spreadsheets write.
+const delimiters = ",\t;"
 
 // Record is a row that has at least one value. Its cells are trimmed.
 type Record struct {
@@ -26,21 +29,31 @@ type Record struct {
 }
 
 // Decode returns the text in content. A byte order mark overrides textEncoding.
-func Decode(content io.Reader, textEncoding encoding.Encoding) (string, error) {
-	decoded, err := io.ReadAll(transform.NewReader(content, unicodeencoding.BOMOverride(textEncoding.NewDecoder())))
+func Decode(content []byte, textEncoding encoding.Encoding) (string, error) {
+	decoded, _, err := transform.Bytes(unicodeencoding.BOMOverride(textEncoding.NewDecoder()), content)
 	if err != nil {
 		return "", err
 	}
 	text := norm.NFC.String(string(decoded))
 	// Decoders write U+FFFD for invalid bytes, and PostgreSQL cannot store NUL.
 	if index := strings.IndexAny(text, "\uFFFD\x00"); index >= 0 {
-		return "", fmt.Errorf("line %d: %w for the encoding %v", strings.Count(text[:index], "\n")+1, ErrInvalidEncoding, textEncoding)
+		lineNumber := strings.Count(text[:index], "\n") + 1
+		return "", fmt.Errorf("line %d has %w: a NUL byte, or bytes that are not valid %v", lineNumber, ErrInvalidEncoding, textEncoding)
 	}
 	return strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(text), nil
 }
 
-// ParseRecords splits text into records, skipping blank rows. On an error it also returns the records before it.
-func ParseRecords(text string, delimiter rune) ([]Record, error) {
+// ParseHeaderless splits text whose first cell is a plain code, so the first delimiter in it is the file's.
+func ParseHeaderless(text string) ([]Record, error) {
+	index := strings.IndexAny(text, delimiters)
+	if index < 0 {
+		return nil, errors.New("the file is empty or has only one column")
+	}
+	return parseRecords(text, rune(text[index]))
+}
+
+// parseRecords splits text into records, skipping blank rows. On an error it also returns the records before it.
+func parseRecords(text string, delimiter rune) ([]Record, error) {
 	reader := csv.NewReader(strings.NewReader(text))
 	reader.Comma = delimiter
 	reader.FieldsPerRecord = -1

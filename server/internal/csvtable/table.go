@@ -28,12 +28,14 @@ type Row struct {
 // ParseTable finds the header that names columns, in any order, and returns the rows below it.
 // The header also decides the delimiter: a comma, a tab or a semicolon.
 func ParseTable(text string, columns ...*Column) (Table, error) {
-	records, parseErr := ParseRecords(text, ',')
-	best := findHeader(records, columns)
-	for _, delimiter := range "\t;" {
-		otherRecords, err := ParseRecords(text, delimiter)
-		if candidate := findHeader(otherRecords, columns); len(candidate.cellIndexes) > len(best.cellIndexes) {
-			records, parseErr, best = otherRecords, err, candidate
+	var best header
+	var records []Record
+	var parseErr error
+	for index, delimiter := range delimiters {
+		candidateRecords, err := parseRecords(text, delimiter)
+		candidate := findHeader(candidateRecords, columns)
+		if index == 0 || len(candidate.cellIndexes) > len(best.cellIndexes) {
+			best, records, parseErr = candidate, candidateRecords, err
 		}
 	}
 	if parseErr != nil {

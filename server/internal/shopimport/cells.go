@@ -23,6 +23,7 @@ const maxExternalIDLength = 100
 
 var (
 	scientificNotationPattern = regexp.MustCompile(`^[0-9](\.[0-9]+)?[eE]\+[0-9]+$`)
+	formulaErrorPattern       = regexp.MustCompile(`^#(N/A|[A-Z/0]+[!?]|#+)$`)
 	zeroPaddedNumberPattern   = regexp.MustCompile(`^0+([0-9]+)$`)
 	// phoneWithoutZeroPattern matches a landline, or a number with a 0X0 prefix, that lacks its leading 0.
 	phoneWithoutZeroPattern = regexp.MustCompile(`^([1-9]|[2-9]0)[0-9]{8}$`)
@@ -42,9 +43,6 @@ func parseHours(cell string) (string, error) {
 
 // parsePhone restores the leading zero that a spreadsheet drops when it reads the cell as a number.
 func parsePhone(cell string) (string, error) {
-	if err := checkNotRounded(cell); err != nil {
-		return "", err
-	}
 	if phoneWithoutZeroPattern.MatchString(cell) {
 		cell = "0" + cell
 	}
@@ -57,9 +55,6 @@ func parsePhone(cell string) (string, error) {
 
 // parseExternalID reads 007 as 7, so an id still matches after a spreadsheet has saved the file.
 func parseExternalID(cell string) (string, error) {
-	if err := checkNotRounded(cell); err != nil {
-		return "", err
-	}
 	return zeroPaddedNumberPattern.ReplaceAllString(width.Fold.String(cell), "$1"), checkLength(cell, maxExternalIDLength)
 }
 
@@ -79,7 +74,11 @@ func checkLength(text string, maxLength int) error {
 	return nil
 }
 
-func checkNotRounded(cell string) error {
+// checkSpreadsheetDamage refuses what a spreadsheet writes in place of a value that it has lost.
+func checkSpreadsheetDamage(cell string) error {
+	if formulaErrorPattern.MatchString(cell) {
+		return fmt.Errorf("the cell holds the spreadsheet error %s", cell)
+	}
 	if scientificNotationPattern.MatchString(cell) {
 		return fmt.Errorf("a spreadsheet rounded the digits to %s; format the column as text and enter them again", cell)
 	}

@@ -1,6 +1,7 @@
 package shopimport
 
 import (
+	"cmp"
 	"errors"
 	"slices"
 
@@ -57,6 +58,8 @@ func (p *rowParser) parseWorkTypes(defaultPurposes []worktype.Purpose) ([]workty
 		p.parseCategoriesCell(partCategoriesColumn, worktype.PartsInstall),
 		p.parseCategoriesCell(repairTypesColumn, worktype.Repair),
 	)
+	// A search for "other" matches every shop with the purpose, so it says nothing about this one.
+	categories = slices.DeleteFunc(categories, func(category worktype.Category) bool { return category == worktype.CategoryOther })
 	for _, purpose := range worktype.Purposes {
 		if slices.ContainsFunc(categories, purpose.Includes) {
 			purposes = append(purposes, purpose)
@@ -75,8 +78,9 @@ func (p *rowParser) parseCategoriesCell(column *csvtable.Column, purposes ...wor
 }
 
 func (p *rowParser) parseCell(column *csvtable.Column, parse func(cell string) (string, error)) string {
-	value, err := parse(p.row.Get(column))
-	p.recordError(column, err)
+	cell := p.row.Get(column)
+	value, err := parse(cell)
+	p.recordError(column, cmp.Or(checkSpreadsheetDamage(cell), err))
 	return value
 }
 
