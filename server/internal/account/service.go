@@ -15,8 +15,9 @@ import (
 // Service changes and deletes accounts. Its function fields belong to packages that import this
 // one, and run in the transaction that holds the user's row lock.
 type Service struct {
-	DB                  *gorm.DB
-	RegenerateReminders func(tx *gorm.DB, user User) error
+	DB                   *gorm.DB
+	RegenerateReminders  func(tx *gorm.DB, user User) error
+	NotifyShopsOfRemoval func(tx *gorm.DB, userID entity.ID) error
 }
 
 // Update applies patch to the user userID and their session sessionID, and returns the user.
@@ -53,6 +54,9 @@ func (s *Service) Delete(ctx context.Context, userID entity.ID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := LockUser(tx, userID)
 		if err != nil {
+			return err
+		}
+		if err := s.NotifyShopsOfRemoval(tx, userID); err != nil {
 			return err
 		}
 		if err := tx.Delete(&user).Error; err != nil {

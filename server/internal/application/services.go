@@ -29,7 +29,7 @@ func newHandler(dependencies Dependencies) *httpapi.Handler {
 	bookings := &booking.Service{DB: db, Clock: now, Notifications: notifications}
 	return &httpapi.Handler{
 		Database:      dependencies.Database,
-		Accounts:      &account.Service{DB: db, RegenerateReminders: reminders.Regenerate},
+		Accounts:      &account.Service{DB: db, RegenerateReminders: reminders.Regenerate, NotifyShopsOfRemoval: bookings.NotifyShopsOfRemoval},
 		Ads:           &ad.Service{DB: db},
 		Areas:         &area.Service{DB: db},
 		Articles:      &article.Service{DB: db, Clock: now},

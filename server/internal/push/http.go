@@ -31,6 +31,7 @@ func newHTTPClient() *http.Client {
 		Timeout: requestTimeout,
 		Transport: &http.Transport{
 			Proxy:               http.ProxyFromEnvironment,
+			ForceAttemptHTTP2:   true,
 			TLSHandshakeTimeout: requestTimeout,
 			MaxIdleConnsPerHost: MaxConcurrentSends,
 			IdleConnTimeout:     time.Hour,
