@@ -35,10 +35,7 @@ func (s *Service) Add(ctx context.Context, email string, shopID entity.ID) (shop
 		if err != nil {
 			return fmt.Errorf("get shop %s: %w", shopID, err)
 		}
-		if _, err := account.FindOrCreateUser(tx, account.NewUser(email, locale.Japanese, s.Clock.Now())); err != nil {
-			return err
-		}
-		user, err := lockUser(tx, email)
+		user, err := account.FindOrCreateUser(tx, account.NewUser(email, locale.Japanese, s.Clock.Now()))
 		if err != nil {
 			return err
 		}
