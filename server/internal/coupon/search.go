@@ -4,12 +4,19 @@ import (
 	"context"
 	"fmt"
 
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/geo"
 	"machipit/server/internal/pagination"
 	"machipit/server/internal/shop"
 	"machipit/server/internal/worktype"
 )
+
+// searchStepsKm are the distances within which a city and a rural area typically have a page of coupons.
+var searchStepsKm = []float64{2, 12}
 
 type searchKey struct {
 	Proximity float64
@@ -25,22 +32,44 @@ func (s *Service) Search(ctx context.Context, scope shop.Scope, purpose worktype
 	}
 
 	proximity := scope.Circle.Center.Proximity()
-	query := s.DB.WithContext(ctx).Select("*, ? AS proximity", proximity).
-		Where(scope.Condition()).Where("active AND valid_to >= ?", clock.DateInJapan(s.Clock.Now()))
+	nearestFirst := clause.OrderBy{Expression: gorm.Expr("? DESC, id DESC", proximity)}
+	query := s.DB.Table("coupons").Where("active AND valid_to >= ?", clock.DateInJapan(s.Clock.Now()))
 	if purpose != "" {
 		query = query.Where("purpose = ?", purpose)
 	}
 	if after != nil {
 		query = query.Where("(?, id) < (?, ?)", proximity, after.Proximity, after.CouponID)
 	}
-	var coupons []Coupon
-	err = query.Preload("Shop").Order("proximity DESC, id DESC").Limit(pagination.QueryLimit).Find(&coupons).Error
+	ids, err := pagination.FindIDs(ctx, query.Order(nearestFirst), listSearchRanges(scope, after))
 	if err != nil {
 		return pagination.Page[Coupon]{}, fmt.Errorf("search coupons: %w", err)
+	}
+
+	var coupons []Coupon
+	err = s.DB.WithContext(ctx).Select("*, ? AS proximity", proximity).Preload("Shop", shop.SelectSummary).
+		Where("id IN ?", ids).Order(nearestFirst).Find(&coupons).Error
+	if err != nil {
+		return pagination.Page[Coupon]{}, fmt.Errorf("read coupons: %w", err)
 	}
 	return pagination.NewPage(coupons, func(last Coupon) searchKey {
 		return searchKey{Proximity: last.Proximity, CouponID: last.ID}
 	})
+}
+
+// listSearchRanges returns conditions for circles that grow from the cursor's distance to the whole scope.
+func listSearchRanges(scope shop.Scope, after *searchKey) (ranges []clause.Expr) {
+	if scope.ShopID != nil {
+		return []clause.Expr{gorm.Expr("shop_id = ?", *scope.ShopID)}
+	}
+	for _, radiusKm := range searchStepsKm {
+		if after != nil {
+			radiusKm += geo.ToDistanceKm(after.Proximity)
+		}
+		if radiusKm < scope.Circle.RadiusKm {
+			ranges = append(ranges, geo.Circle{Center: scope.Circle.Center, RadiusKm: radiusKm}.Condition())
+		}
+	}
+	return append(ranges, scope.Circle.Condition())
 }
 
 // FindCurrentOffers returns the newest offer valid today of each of shopIDs that has one.

@@ -8,6 +8,7 @@ import (
 
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/shop"
 )
 
 // Service searches and edits coupons.
@@ -19,7 +20,7 @@ type Service struct {
 // Get returns the coupon couponID with its shop.
 func (s *Service) Get(ctx context.Context, couponID entity.ID) (Coupon, error) {
 	var found Coupon
-	if err := s.DB.WithContext(ctx).Preload("Shop").Take(&found, "id = ?", couponID).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Preload("Shop", shop.SelectSummary).Take(&found, "id = ?", couponID).Error; err != nil {
 		return Coupon{}, fmt.Errorf("get coupon %s: %w", couponID, err)
 	}
 	return found, nil

@@ -24,3 +24,8 @@ func (s *Service) Get(ctx context.Context, shopID entity.ID) (Shop, error) {
 	}
 	return found, nil
 }
+
+// SelectSummary limits a query or a Preload to the columns that are shown beside another resource.
+func SelectSummary(query *gorm.DB) *gorm.DB {
+	return query.Select("id, name, phone, address, lat, lng, purposes, photo_ids, rating_avg, review_count, has_staff")
+}

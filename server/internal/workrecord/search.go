@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/catalog"
 	"machipit/server/internal/entity"
@@ -22,6 +23,9 @@ type Filter struct {
 	Category worktype.Category
 }
 
+// searchStepsDays are the periods in which a city and a rural area typically publish a page of records.
+var searchStepsDays = []int{3, 60}
+
 type searchKey struct {
 	PublishedAt time.Time
 	RecordID    entity.ID
@@ -35,13 +39,8 @@ func (s *Service) Search(ctx context.Context, scope shop.Scope, filter Filter, c
 		return pagination.Page[WorkRecord]{}, err
 	}
 
-	matches := filter.apply(s.DB.Model(&WorkRecord{}).Where(scope.Condition())).WithContext(ctx)
-	query := matches.Preload("Shop").Order("published_at DESC, id DESC").Limit(pagination.QueryLimit)
-	if after != nil {
-		query = query.Where("(published_at, id) < (?, ?)", after.PublishedAt, after.RecordID)
-	}
-	var records []WorkRecord
-	if err := query.Find(&records).Error; err != nil {
+	records, err := s.findRecords(ctx, scope, filter, after)
+	if err != nil {
 		return pagination.Page[WorkRecord]{}, fmt.Errorf("search work records: %w", err)
 	}
 	page, err := pagination.NewPage(records, func(last WorkRecord) searchKey {
@@ -52,22 +51,55 @@ func (s *Service) Search(ctx context.Context, scope shop.Scope, filter Filter, c
 	}
 
 	var totalCount int64
-	if err := matches.Count(&totalCount).Error; err != nil {
+	if err := s.selectMatches(ctx, filter).Where(toScopeCondition(scope)).Count(&totalCount).Error; err != nil {
 		return pagination.Page[WorkRecord]{}, fmt.Errorf("count work records of shop %s: %w", scope.ShopID, err)
 	}
 	page.TotalCount = new(int(totalCount))
 	return page, nil
 }
 
-func (f Filter) apply(query *gorm.DB) *gorm.DB {
-	if searchMake := textnorm.FoldForSearch(catalog.ResolveMake(f.Make).English); searchMake != "" {
+func (s *Service) findRecords(ctx context.Context, scope shop.Scope, filter Filter, after *searchKey) (records []WorkRecord, err error) {
+	const newestFirst = "published_at DESC, id DESC"
+	query := s.selectMatches(ctx, filter).Where(toScopeCondition(scope)).Order(newestFirst)
+	pageStart := s.Clock.Now()
+	if after != nil {
+		query, pageStart = query.Where("(published_at, id) < (?, ?)", after.PublishedAt, after.RecordID), after.PublishedAt
+	}
+	ids, err := pagination.FindIDs(ctx, query, listSearchRanges(scope, filter, pageStart))
+	if err != nil || len(ids) == 0 {
+		return nil, err
+	}
+	err = s.DB.WithContext(ctx).Preload("Shop", shop.SelectSummary).Where("id IN ?", ids).Order(newestFirst).Find(&records).Error
+	return records, err
+}
+
+// listSearchRanges returns conditions for periods that reach further and further back from pageStart.
+func listSearchRanges(scope shop.Scope, filter Filter, pageStart time.Time) (ranges []clause.Expr) {
+	if hasFewMatches := scope.ShopID != nil || (filter.Model != "" && filter.Category != ""); !hasFewMatches {
+		for _, dayCount := range searchStepsDays {
+			ranges = append(ranges, gorm.Expr("published_at >= ?", pageStart.AddDate(0, 0, -dayCount)))
+		}
+	}
+	return append(ranges, gorm.Expr("true"))
+}
+
+func toScopeCondition(scope shop.Scope) clause.Expr {
+	if scope.ShopID != nil {
+		return gorm.Expr("shop_id = ?", *scope.ShopID)
+	}
+	return scope.Circle.CellCondition()
+}
+
+func (s *Service) selectMatches(ctx context.Context, filter Filter) *gorm.DB {
+	query := s.DB.WithContext(ctx).Table("work_records")
+	if searchMake := textnorm.FoldForSearch(catalog.ResolveMake(filter.Make).English); searchMake != "" {
 		query = query.Where("search_make = ?", searchMake)
 	}
-	if searchModel := textnorm.FoldForSearch(catalog.ResolveModel(f.Model).English); searchModel != "" {
+	if searchModel := textnorm.FoldForSearch(catalog.ResolveModel(filter.Model).English); searchModel != "" {
 		query = query.Where("search_model = ?", searchModel)
 	}
-	if f.Category != "" {
-		query = query.Where("category = ?", f.Category)
+	if filter.Category != "" {
+		query = query.Where("category = ?", filter.Category)
 	}
 	return query
 }

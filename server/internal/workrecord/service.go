@@ -8,6 +8,7 @@ import (
 
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/shop"
 )
 
 // Service searches, summarises and edits work records.
@@ -19,7 +20,7 @@ type Service struct {
 // Get returns the work record recordID with its shop.
 func (s *Service) Get(ctx context.Context, recordID entity.ID) (WorkRecord, error) {
 	var found WorkRecord
-	if err := s.DB.WithContext(ctx).Preload("Shop").Take(&found, "id = ?", recordID).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Preload("Shop", shop.SelectSummary).Take(&found, "id = ?", recordID).Error; err != nil {
 		return WorkRecord{}, fmt.Errorf("get work record %s: %w", recordID, err)
 	}
 	return found, nil

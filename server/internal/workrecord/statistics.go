@@ -32,15 +32,14 @@ type Statistics struct {
 // GetStatistics summarises the totals of the records in scope that match filter.
 // With fewer than minRecordCount of them, it covers the whole country instead.
 func (s *Service) GetStatistics(ctx context.Context, scope shop.Scope, filter Filter) (Statistics, error) {
-	db := s.DB.WithContext(ctx)
 	priceScope := PriceScopeNearby
 	if scope.ShopID != nil {
 		priceScope = PriceScopeShop
 	}
-	totals, err := findTotals(db.Where(scope.Condition()), filter)
+	totals, err := findTotals(s.selectMatches(ctx, filter).Where(toScopeCondition(scope)))
 	if err == nil && len(totals) < minRecordCount {
 		priceScope = PriceScopeNationwide
-		totals, err = findTotals(db, filter)
+		totals, err = findTotals(s.selectMatches(ctx, filter))
 	}
 	if err != nil {
 		return Statistics{}, fmt.Errorf("read totals in scope %s: %w", priceScope, err)
@@ -53,7 +52,7 @@ func (s *Service) GetStatistics(ctx context.Context, scope shop.Scope, filter Fi
 	return statistics, nil
 }
 
-func findTotals(query *gorm.DB, filter Filter) (totals []int, err error) {
-	err = filter.apply(query.Table("work_records")).Pluck("parts_cost + labor_cost", &totals).Error
+func findTotals(query *gorm.DB) (totals []int, err error) {
+	err = query.Pluck("parts_cost + labor_cost", &totals).Error
 	return totals, err
 }
