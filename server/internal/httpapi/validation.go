@@ -30,7 +30,7 @@ func newRequestValidator() (echo.MiddlewareFunc, error) {
 			AuthenticationFunc: requireSession,
 			// The handlers' own parsers, so that a value such as 2027-02-30 is reported with its field.
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{
-				withStringFormat("date", civil.ParseDate),
+				withStringFormat("date", parseStorableDate),
 				withStringFormat("date-time", func(text string) (time.Time, error) { return time.Parse(time.RFC3339, text) }),
 				withStringFormat("uuid", uuid.Parse),
 			},
@@ -47,6 +47,15 @@ func withStringFormat[Value any](name string, parse func(string) (Value, error))
 		_, err := parse(text)
 		return err
 	}))
+}
+
+// parseStorableDate also rejects year 0, which PostgreSQL does not have.
+func parseStorableDate(text string) (civil.Date, error) {
+	date, err := civil.ParseDate(text)
+	if err == nil && date.Year < 1 {
+		return date, fmt.Errorf("year %d is out of range", date.Year)
+	}
+	return date, err
 }
 
 func requireSession(_ context.Context, input *openapi3filter.AuthenticationInput) error {
