@@ -25,8 +25,6 @@ import (
 
 // Handler implements api.StrictServerInterface, one file per feature.
 type Handler struct {
-	api.StrictServerInterface
-
 	Database      *postgres.Database
 	Accounts      *account.Service
 	Ads           *ad.Service
