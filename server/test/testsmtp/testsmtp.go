@@ -2,11 +2,7 @@
 package testsmtp
 
 import (
-	"io"
-	"mime"
-	"mime/quotedprintable"
 	"net"
-	netmail "net/mail"
 	"regexp"
 	"slices"
 	"strconv"
@@ -68,44 +64,4 @@ func (s *Server) SetRecipientCheck(check func(address string) error) {
 // FindSignInCode returns the six-digit code in the body of a sign-in mail.
 func FindSignInCode(body string) string {
 	return signInCodePattern.FindString(body)
-}
-
-type session struct {
-	server    *Server
-	recipient string
-}
-
-func (*session) Mail(string, *smtp.MailOptions) error { return nil }
-func (*session) Reset()                               {}
-func (*session) Logout() error                        { return nil }
-
-func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
-	s.recipient = address
-	s.server.mutex.Lock()
-	check := s.server.checkRecipient
-	s.server.mutex.Unlock()
-	if check == nil {
-		return nil
-	}
-	return check(address)
-}
-
-func (s *session) Data(content io.Reader) error {
-	parsed, err := netmail.ReadMessage(content)
-	if err != nil {
-		return err
-	}
-	subject, err := new(mime.WordDecoder).DecodeHeader(parsed.Header.Get("Subject"))
-	if err != nil {
-		return err
-	}
-	body, err := io.ReadAll(quotedprintable.NewReader(parsed.Body))
-	if err != nil {
-		return err
-	}
-
-	s.server.mutex.Lock()
-	defer s.server.mutex.Unlock()
-	s.server.messages = append(s.server.messages, mail.Message{To: s.recipient, Subject: subject, Body: string(body)})
-	return nil
 }
