@@ -13,6 +13,7 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/memblob"
 
 	"machipit/server/dev/demo"
 	"machipit/server/dev/fake"

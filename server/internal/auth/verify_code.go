@@ -25,11 +25,15 @@ func (s *Service) VerifyCode(ctx context.Context, typedEmail, typedCode string, 
 	if !ok {
 		return "", account.User{}, errInvalidEmail
 	}
+	code := textnorm.NormalizeDigits(typedCode)
+	if code == "" {
+		return "", account.User{}, apperror.NewInvalidField("code", "required")
+	}
 
 	var isCorrect bool
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// An incorrect code commits too, so that the failure is counted.
-		if isCorrect, err = s.recordAttempt(tx, email, textnorm.NormalizeDigits(typedCode)); err != nil || !isCorrect {
+		if isCorrect, err = s.recordAttempt(tx, email, code); err != nil || !isCorrect {
 			return err
 		}
 		if user, err = account.FindOrCreateUser(tx, account.NewUser(email, language, s.Clock.Now())); err != nil {
