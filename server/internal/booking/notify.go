@@ -41,7 +41,7 @@ func (s *Service) NotifyShopsOfRemoval(tx *gorm.DB, userID entity.ID) error {
 
 func (s *Service) notifyStaff(ctx context.Context, tx *gorm.DB, shopID entity.ID, message notification.Message) error {
 	var staff []account.User
-	if err := tx.Clauses(deletionLock).Find(&staff, "shop_id = ?", shopID).Error; err != nil {
+	if err := tx.Find(&staff, "shop_id = ?", shopID).Error; err != nil {
 		return fmt.Errorf("find staff of shop %s: %w", shopID, err)
 	}
 	return s.Notifications.Send(ctx, tx, staff, message)

@@ -69,3 +69,17 @@ func TestBookingChangeRollsBackWhenItsNotificationFails(t *testing.T) {
 
 	assert.EqualValues(t, "requested", fixture.getBooking(bookingID).Status)
 }
+
+func TestConfirmationIsPushedToTheOwnersDevice(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+	fixture.AsDevice(fixture.owner, "owner-device")
+	staffDevice := fixture.AsDevice(fixture.staff, "staff-device")
+
+	staffDevice.Patch(getBookingPath(fixture.insertBooking(booking.Requested)), confirmationBody).RequireStatus(http.StatusOK)
+
+	pushes := fixture.DeliverPushes()
+	require.Len(t, pushes, 1)
+	assert.Equal(t, "owner-device", pushes[0].Token)
+	assert.Equal(t, "Booking confirmed", pushes[0].Title)
+}
