@@ -24,7 +24,8 @@ function romanizeKana(kana: string): string {
 function romanizeMunicipality(kana: string): string {
   return kana.replace(
     /^(.+?)(シ|ク|マチ|チョウ|ムラ|ソン)$/,
-    (_match, stem: string, suffix: string) => `${romanizeKana(stem)}-${romanizeKana(suffix).toLowerCase()}`,
+    (_match, stem: string, suffix: string) =>
+      `${romanizeKana(stem)}-${romanizeKana(suffix).toLowerCase()}`,
   );
 }
 
@@ -33,7 +34,9 @@ export function toCityNames(postalName: string, postalKana: string): CityNames {
   const city = postalName.replace(COUNTY_PREFIX, '');
   const fullKana = postalKana.normalize('NFKC');
   const cityKana = city === postalName ? fullKana : fullKana.replace(COUNTY_PREFIX_KANA, '');
-  const kanaParts = WARD_NAME.test(city) ? cityKana.replace(WARD_KANA, '$2 $1').split(' ') : [cityKana];
+  const kanaParts = WARD_NAME.test(city)
+    ? cityKana.replace(WARD_KANA, '$2 $1').split(' ')
+    : [cityKana];
   return { city, cityKana, cityEn: kanaParts.map(romanizeMunicipality).join(', ') };
 }
 

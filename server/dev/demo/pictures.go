@@ -1,10 +1,63 @@
 package demo
 
-import "context"
+import (
+	"bytes"
+	"context"
+	"embed"
+	"fmt"
+	"runtime"
+	"strings"
 
-type picture struct{}
+	"golang.org/x/sync/errgroup"
+)
 
-// The demo data has no pictures yet.
-func (s *seeder) storePictures(context.Context) error { return nil }
+// artFiles holds the output of `npm run dev:art`.
+//
+//go:embed art
+var artFiles embed.FS
 
-func (s *seeder) takePhotoIDs([]string) []string { return nil }
+// picture is a file of art/ that has been stored as a photo.
+type picture struct {
+	fileName string
+	photoID  string
+}
+
+func (s *seeder) storePictures(ctx context.Context) error {
+	entries, err := artFiles.ReadDir("art")
+	if err != nil {
+		return err
+	}
+	s.pictures = make([]picture, len(entries))
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for index, entry := range entries {
+		group.Go(func() error {
+			content, err := artFiles.ReadFile("art/" + entry.Name())
+			if err != nil {
+				return err
+			}
+			stored, err := s.services.Photos.Store(ctx, nil, bytes.NewReader(content))
+			if err != nil {
+				return fmt.Errorf("store %s: %w", entry.Name(), err)
+			}
+			s.pictures[index] = picture{fileName: entry.Name(), photoID: stored.ID}
+			return nil
+		})
+	}
+	return group.Wait()
+}
+
+// takePhotoID returns the least recently used picture whose file name starts with prefix.
+func (s *seeder) takePhotoID(prefix string) string {
+	return takeNextMatch(s.pictures, func(candidate picture) bool {
+		return strings.HasPrefix(candidate.fileName, prefix)
+	}).photoID
+}
+
+func (s *seeder) takePhotoIDs(prefixes []string) []string {
+	photoIDs := make([]string, len(prefixes))
+	for index, prefix := range prefixes {
+		photoIDs[index] = s.takePhotoID(prefix)
+	}
+	return photoIDs
+}
