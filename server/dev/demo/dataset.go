@@ -21,6 +21,9 @@ type dataset struct {
 	jobs            []job
 	featuredRecords []featuredRecord
 	reviews         reviewTexts
+	customers       []customerTemplate
+	articles        []articleTemplate
+	ads             []adTemplate
 }
 
 func loadDataset() (dataset, error) {
@@ -34,6 +37,9 @@ func loadDataset() (dataset, error) {
 		decodeDataFile("jobs.json", &data.jobs),
 		decodeDataFile("featured_work_records.json", &data.featuredRecords),
 		decodeDataFile("reviews.json", &data.reviews),
+		decodeDataFile("customers.json", &data.customers),
+		decodeDataFile("articles.json", &data.articles),
+		decodeDataFile("ads.json", &data.ads),
 	)
 	return data, err
 }

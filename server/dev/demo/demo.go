@@ -72,13 +72,14 @@ func Seed(ctx context.Context, instance *application.Application, now time.Time)
 	if err := group.Wait(); err != nil {
 		return err
 	}
-	return db.Transaction(s.insertAll)
+	return db.Transaction(func(tx *gorm.DB) error { return s.insertAll(ctx, tx) })
 }
 
-func (s *seeder) insertAll(tx *gorm.DB) error {
+func (s *seeder) insertAll(ctx context.Context, tx *gorm.DB) error {
 	s.tx = tx
 	steps := []func() error{
-		s.insertShops, s.insertStaff, s.insertCoupons, s.insertWorkRecords, s.insertReviews,
+		s.insertShops, s.insertStaff, s.insertCoupons, s.insertWorkRecords, s.insertReviews, s.insertArticles, s.insertAds,
+		func() error { return s.insertCustomers(ctx) },
 	}
 	for _, step := range steps {
 		if err := step(); err != nil {

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"time"
 
+	"cloud.google.com/go/civil"
+
 	"machipit/server/internal/account"
 	"machipit/server/internal/locale"
 	"machipit/server/internal/shop"
@@ -63,6 +65,11 @@ func (d demoShop) offersCategory(category worktype.Category) bool {
 	// Inspection and oil change are both a purpose and a category.
 	return slices.Contains(d.Purposes, worktype.Purpose(category)) ||
 		slices.Contains(d.PartCategories, category) || slices.Contains(d.RepairTypes, category)
+}
+
+func (d demoShop) isOpenOn(date civil.Date) bool {
+	hasHours := slices.ContainsFunc(d.WeeklyHours, func(hours shop.OpeningHours) bool { return hours.Weekday == date.Weekday() })
+	return hasHours && !slices.Contains(d.ClosedDates, date)
 }
 
 // getShop returns the first shop called name, which must exist.
