@@ -1,9 +1,12 @@
 package httpapi_test
 
 import (
+	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"machipit/server/api"
 	"machipit/server/internal/shop"
@@ -86,4 +89,21 @@ func TestPriceStatisticsHaveNoFigureUnderFiveRecordsNationwide(t *testing.T) {
 	createRecordsWithTotals(server, server.CreateShop(), 1000, 2000, 3000, 4000)
 
 	assert.Equal(t, api.PriceStatistics{Scope: "nationwide", RecordCount: 4}, getScratchStatistics(server, chiyodaQuery))
+}
+
+func TestOnlyLargeNationwideStatisticsAreCachedForTenMinutes(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	farShop := server.CreateShop(moveShopNorth(30))
+	template := server.CreateWorkRecord(farShop)
+	template.ID = 0
+	assert.Equal(t, 1, getScratchStatistics(server, chiyodaQuery).RecordCount)
+	require.NoError(t, server.DB.Create(slices.Repeat([]workrecord.WorkRecord{template}, 1999)).Error)
+	assert.Equal(t, 2000, getScratchStatistics(server, chiyodaQuery).RecordCount)
+
+	server.CreateWorkRecord(farShop)
+	assert.Equal(t, 2000, getScratchStatistics(server, chiyodaQuery).RecordCount)
+
+	server.Clock.Set(testserver.StartTime.Add(10 * time.Minute))
+	assert.Equal(t, 2001, getScratchStatistics(server, chiyodaQuery).RecordCount)
 }

@@ -41,6 +41,22 @@ func TestShopSearchFiltersByOfferedWork(t *testing.T) {
 	}
 }
 
+func TestEveryCategoryFindsOnlyShopsThatOfferIt(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	shopByFilter := map[string]shop.Shop{}
+	for _, category := range worktype.PartCategories {
+		shopByFilter["partCategory="+string(category)] = server.CreateShop(func(row *shop.Shop) { row.PartCategories = []worktype.Category{category} })
+	}
+	for _, category := range worktype.RepairTypes {
+		shopByFilter["repairType="+string(category)] = server.CreateShop(func(row *shop.Shop) { row.RepairTypes = []worktype.Category{category} })
+	}
+
+	for filter, expected := range shopByFilter {
+		assert.Equal(t, []entity.ID{expected.ID}, collectResultIDs(server, shopSearchPath+"&"+filter), filter)
+	}
+}
+
 func TestShopKeywordIgnoresWidthCaseAndKanaType(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

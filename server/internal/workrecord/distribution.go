@@ -1,9 +1,6 @@
 package workrecord
 
-import (
-	"math"
-	"slices"
-)
+import "math"
 
 // maxClosedBinCount gives 8 to 15 bins, since one round width is at most twice the one before.
 const maxClosedBinCount = 15
@@ -23,38 +20,67 @@ type Bin struct {
 	Count int
 }
 
-// NewDistribution summarises totals, which must not be empty. It sorts totals in place.
-func NewDistribution(totals []int) Distribution {
-	slices.Sort(totals)
-	p25, p75 := getPercentile(totals, 0.25), getPercentile(totals, 0.75)
+// Frequency is the number of records with one total.
+type Frequency struct {
+	Total       int
+	RecordCount int
+}
+
+// Frequencies is in ascending order of Total.
+type Frequencies []Frequency
+
+// NewDistribution summarises frequencies, which must not be empty.
+func NewDistribution(frequencies Frequencies) Distribution {
+	p25, p75 := frequencies.getPercentile(0.25), frequencies.getPercentile(0.75)
 	outlierThreshold := p75 + (p75-p25)*3/2 // Tukey's upper fence.
 	return Distribution{
 		P25:       p25,
-		Median:    getPercentile(totals, 0.5),
+		Median:    frequencies.getPercentile(0.5),
 		P75:       p75,
-		Histogram: buildHistogram(totals, min(outlierThreshold, totals[len(totals)-1])),
+		Histogram: frequencies.buildHistogram(min(outlierThreshold, frequencies[len(frequencies)-1].Total)),
 	}
+}
+
+func (f Frequencies) countRecords() (recordCount int) {
+	for _, frequency := range f {
+		recordCount += frequency.RecordCount
+	}
+	return recordCount
 }
 
 // getPercentile interpolates linearly between the two nearest ranks.
-func getPercentile(sortedTotals []int, fraction float64) int {
-	rank := fraction * float64(len(sortedTotals)-1)
-	lower, upper := sortedTotals[int(rank)], sortedTotals[int(math.Ceil(rank))]
+func (f Frequencies) getPercentile(fraction float64) int {
+	rank := fraction * float64(f.countRecords()-1)
+	lower, upper := f.getTotalAt(int(rank)), f.getTotalAt(int(math.Ceil(rank)))
 	return lower + int(math.Round(float64(upper-lower)*(rank-math.Floor(rank))))
 }
 
-// buildHistogram covers the totals up to upperLimit with bins of equal width, and the rest with one open-ended bin.
-func buildHistogram(sortedTotals []int, upperLimit int) []Bin {
-	width := chooseBinWidth(sortedTotals[0], upperLimit)
-	from := sortedTotals[0] / width * width
-	var bins []Bin
-	for ; from <= upperLimit; from += width {
-		count, _ := slices.BinarySearch(sortedTotals, from+width)
-		bins = append(bins, Bin{From: from, To: from + width, Count: count})
-		sortedTotals = sortedTotals[count:]
+// getTotalAt returns the total of the record with the zero-based rank.
+func (f Frequencies) getTotalAt(rank int) int {
+	index := 0
+	for ; rank >= f[index].RecordCount; index++ {
+		rank -= f[index].RecordCount
 	}
-	if len(sortedTotals) > 0 {
-		bins = append(bins, Bin{From: from, Count: len(sortedTotals)})
+	return f[index].Total
+}
+
+// buildHistogram covers the totals up to upperLimit with bins of equal width, and the rest with one open-ended bin.
+func (f Frequencies) buildHistogram(upperLimit int) (bins []Bin) {
+	width := chooseBinWidth(f[0].Total, upperLimit)
+	start := f[0].Total / width * width
+	for from := start; from <= upperLimit; from += width {
+		bins = append(bins, Bin{From: from, To: from + width})
+	}
+	openBin := Bin{From: bins[len(bins)-1].To}
+	for _, frequency := range f {
+		if frequency.Total < openBin.From {
+			bins[(frequency.Total-start)/width].Count += frequency.RecordCount
+		} else {
+			openBin.Count += frequency.RecordCount
+		}
+	}
+	if openBin.Count > 0 {
+		bins = append(bins, openBin)
 	}
 	return bins
 }

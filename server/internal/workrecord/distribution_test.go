@@ -1,6 +1,8 @@
 package workrecord_test
 
 import (
+	"maps"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,7 +13,19 @@ import (
 	"machipit/server/test/testdb"
 )
 
-var totalLists = rapid.SliceOfN(rapid.IntRange(0, 20_000_000), 5, 200)
+var totalLists = rapid.SliceOfN(rapid.OneOf(rapid.IntRange(0, 20_000_000), rapid.Just(19_800)), 5, 200)
+
+func summarizeTotals(totals []int) workrecord.Distribution {
+	countByTotal := map[int]int{}
+	for _, total := range totals {
+		countByTotal[total]++
+	}
+	var frequencies workrecord.Frequencies
+	for _, total := range slices.Sorted(maps.Keys(countByTotal)) {
+		frequencies = append(frequencies, workrecord.Frequency{Total: total, RecordCount: countByTotal[total]})
+	}
+	return workrecord.NewDistribution(frequencies)
+}
 
 func TestPercentilesEqualThoseOfPostgreSQL(t *testing.T) {
 	t.Parallel()
@@ -23,7 +37,7 @@ func TestPercentilesEqualThoseOfPostgreSQL(t *testing.T) {
 			SELECT (percentile_cont(ARRAY[0.25, 0.5, 0.75]) WITHIN GROUP (ORDER BY total))::numeric[]::integer[]
 			FROM unnest($1::integer[]) AS total`, totals).Scan(&expected))
 
-		distribution := workrecord.NewDistribution(totals)
+		distribution := summarizeTotals(totals)
 
 		require.Equal(t, expected, []int{distribution.P25, distribution.Median, distribution.P75})
 	})
@@ -34,7 +48,7 @@ func TestHistogramCountsEachTotalInItsBin(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		totals := totalLists.Draw(t, "totals")
 		binnedCount := 0
-		for _, bin := range workrecord.NewDistribution(totals).Histogram {
+		for _, bin := range summarizeTotals(totals).Histogram {
 			expected := 0
 			for _, total := range totals {
 				if total >= bin.From && (bin.To == 0 || total < bin.To) {
@@ -51,7 +65,7 @@ func TestHistogramCountsEachTotalInItsBin(t *testing.T) {
 func TestOutlierDoesNotWidenHistogramBins(t *testing.T) {
 	t.Parallel()
 	getFirstBin := func(highest int) workrecord.Bin {
-		return workrecord.NewDistribution([]int{21300, 24800, 26400, 29700, highest}).Histogram[0]
+		return summarizeTotals([]int{21300, 24800, 26400, 29700, highest}).Histogram[0]
 	}
 
 	assert.Equal(t, workrecord.Bin{From: 20000, To: 22000, Count: 1}, getFirstBin(40_000))
@@ -60,7 +74,7 @@ func TestOutlierDoesNotWidenHistogramBins(t *testing.T) {
 
 func TestEqualTotalsGiveOneBin(t *testing.T) {
 	t.Parallel()
-	histogram := workrecord.NewDistribution([]int{0, 0, 0, 0, 0}).Histogram
+	histogram := summarizeTotals([]int{0, 0, 0, 0, 0}).Histogram
 
 	assert.Equal(t, []workrecord.Bin{{From: 0, To: 100, Count: 5}}, histogram)
 }

@@ -8,20 +8,10 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"machipit/server/internal/catalog"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/pagination"
 	"machipit/server/internal/shop"
-	"machipit/server/internal/textnorm"
-	"machipit/server/internal/worktype"
 )
-
-// Filter selects records. Make and Model can be in either language. An empty field matches every record.
-type Filter struct {
-	Make     string
-	Model    string
-	Category worktype.Category
-}
 
 // searchStepsDays are the periods in which a city and a rural area typically publish a page of records.
 var searchStepsDays = []int{3, 60}
@@ -39,6 +29,7 @@ func (s *Service) Search(ctx context.Context, scope shop.Scope, filter Filter, c
 		return pagination.Page[WorkRecord]{}, err
 	}
 
+	filter = filter.normalize()
 	records, err := s.findRecords(ctx, scope, filter, after)
 	if err != nil {
 		return pagination.Page[WorkRecord]{}, fmt.Errorf("search work records: %w", err)
@@ -81,25 +72,4 @@ func listSearchRanges(scope shop.Scope, filter Filter, pageStart time.Time) (ran
 		}
 	}
 	return append(ranges, gorm.Expr("true"))
-}
-
-func toScopeCondition(scope shop.Scope) clause.Expr {
-	if scope.ShopID != nil {
-		return gorm.Expr("shop_id = ?", *scope.ShopID)
-	}
-	return scope.Circle.CellCondition()
-}
-
-func (s *Service) selectMatches(ctx context.Context, filter Filter) *gorm.DB {
-	query := s.DB.WithContext(ctx).Table("work_records")
-	if searchMake := textnorm.FoldForSearch(catalog.ResolveMake(filter.Make).English); searchMake != "" {
-		query = query.Where("search_make = ?", searchMake)
-	}
-	if searchModel := textnorm.FoldForSearch(catalog.ResolveModel(filter.Model).English); searchModel != "" {
-		query = query.Where("search_model = ?", searchModel)
-	}
-	if filter.Category != "" {
-		query = query.Where("category = ?", filter.Category)
-	}
-	return query
 }

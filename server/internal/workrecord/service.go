@@ -15,6 +15,8 @@ import (
 type Service struct {
 	DB    *gorm.DB
 	Clock clock.Clock
+
+	nationwideCache statisticsCache
 }
 
 // Get returns the work record recordID with its shop.

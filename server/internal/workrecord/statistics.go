@@ -32,27 +32,37 @@ type Statistics struct {
 // GetStatistics summarises the totals of the records in scope that match filter.
 // With fewer than minRecordCount of them, it covers the whole country instead.
 func (s *Service) GetStatistics(ctx context.Context, scope shop.Scope, filter Filter) (Statistics, error) {
+	filter = filter.normalize()
 	priceScope := PriceScopeNearby
 	if scope.ShopID != nil {
 		priceScope = PriceScopeShop
 	}
-	totals, err := findTotals(s.selectMatches(ctx, filter).Where(toScopeCondition(scope)))
-	if err == nil && len(totals) < minRecordCount {
-		priceScope = PriceScopeNationwide
-		totals, err = findTotals(s.selectMatches(ctx, filter))
-	}
-	if err != nil {
-		return Statistics{}, fmt.Errorf("read totals in scope %s: %w", priceScope, err)
+	statistics, err := computeStatistics(s.selectMatches(ctx, filter).Where(toScopeCondition(scope)), priceScope)
+	if err != nil || statistics.RecordCount >= minRecordCount {
+		return statistics, err
 	}
 
-	statistics := Statistics{Scope: priceScope, RecordCount: len(totals)}
-	if len(totals) >= minRecordCount {
-		statistics.Distribution = new(NewDistribution(totals))
+	now := s.Clock.Now()
+	if cached, found := s.nationwideCache.get(filter, now); found {
+		return cached, nil
 	}
-	return statistics, nil
+	statistics, err = computeStatistics(s.selectMatches(ctx, filter), PriceScopeNationwide)
+	if statistics.RecordCount >= minCachedRecordCount {
+		s.nationwideCache.set(filter, statistics, now)
+	}
+	return statistics, err
 }
 
-func findTotals(query *gorm.DB) (totals []int, err error) {
-	err = query.Pluck("parts_cost + labor_cost", &totals).Error
-	return totals, err
+func computeStatistics(matches *gorm.DB, priceScope PriceScope) (Statistics, error) {
+	var frequencies Frequencies
+	err := matches.Select("parts_cost + labor_cost AS total, count(*) AS record_count").
+		Group("total").Order("total").Find(&frequencies).Error
+	if err != nil {
+		return Statistics{}, fmt.Errorf("count totals in scope %s: %w", priceScope, err)
+	}
+	statistics := Statistics{Scope: priceScope, RecordCount: frequencies.countRecords()}
+	if statistics.RecordCount >= minRecordCount {
+		statistics.Distribution = new(NewDistribution(frequencies))
+	}
+	return statistics, nil
 }
