@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"image"
+	"image/draw"
 	"image/png"
 	"io"
 
@@ -13,8 +14,8 @@ import (
 )
 
 const (
-	// MaxByteCount is the size limit of an uploaded file.
-	MaxByteCount = 10 << 20
+	// maxByteCount is the size limit of an uploaded file.
+	maxByteCount = 10 << 20
 	// maxPixelCount admits a 12-megapixel camera original. The app shrinks photos well below it.
 	maxPixelCount = 13_000_000
 )
@@ -22,23 +23,22 @@ const (
 var (
 	errUnreadable = apperror.New(apperror.Invalid, "photo_unreadable")
 	errTooLarge   = &apperror.Error{Kind: apperror.TooLarge, Code: "photo_too_large", Params: apperror.Params{
-		"Megabytes": MaxByteCount >> 20, "Megapixels": maxPixelCount / 1_000_000,
+		"Megabytes": maxByteCount >> 20, "Megapixels": maxPixelCount / 1_000_000,
 	}}
 )
 
 // upload is a JPEG or PNG file within the limits, of which only the header has been parsed.
 type upload struct {
-	content    []byte
-	format     string
-	pixelCount int64
+	content []byte
+	format  string
 }
 
 func readUpload(reader io.Reader) (upload, error) {
-	content, err := io.ReadAll(io.LimitReader(reader, MaxByteCount+1))
+	content, err := io.ReadAll(io.LimitReader(reader, maxByteCount+1))
 	if err != nil {
 		return upload{}, fmt.Errorf("read photo: %w", err)
 	}
-	if len(content) > MaxByteCount {
+	if len(content) > maxByteCount {
 		return upload{}, errTooLarge
 	}
 	header, format, err := image.DecodeConfig(bytes.NewReader(content))
@@ -49,14 +49,21 @@ func readUpload(reader io.Reader) (upload, error) {
 	if pixelCount > maxPixelCount {
 		return upload{}, errTooLarge
 	}
-	return upload{content: content, format: format, pixelCount: pixelCount}, nil
+	return upload{content: content, format: format}, nil
 }
 
-// decode returns the pixels. A JPEG's EXIF orientation and colour profile are applied.
+// decode returns the opaque pixels. A JPEG's EXIF orientation and colour profile are applied.
 func (u upload) decode() (image.Image, error) {
-	if u.format == "png" {
-		// imaging.Decode allocates every frame of an animated PNG, which pixelCount does not bound.
-		return png.Decode(bytes.NewReader(u.content))
+	if u.format == "jpeg" {
+		return imaging.Decode(bytes.NewReader(u.content), imaging.Backends(imaging.GO_IMAGE))
 	}
-	return imaging.Decode(bytes.NewReader(u.content), imaging.Backends(imaging.GO_IMAGE))
+	// imaging.Decode allocates every frame of an animated PNG, which maxPixelCount does not bound.
+	decoded, err := png.Decode(bytes.NewReader(u.content))
+	if err != nil {
+		return nil, err
+	}
+	canvas := image.NewRGBA(decoded.Bounds())
+	draw.Draw(canvas, canvas.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(canvas, canvas.Rect, decoded, image.Point{}, draw.Over)
+	return canvas, nil
 }

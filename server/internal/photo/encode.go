@@ -3,15 +3,15 @@ package photo
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"image"
-	"image/color"
-	"image/draw"
-	"image/jpeg"
 	"io"
 
 	"github.com/kovidgoyal/imaging"
 	"golang.org/x/sync/semaphore"
+
+	"machipit/server/internal/apperror"
 )
 
 const (
@@ -26,8 +26,11 @@ var thumbnailSettings = []struct{ width, quality int }{
 	{696, 75}, {580, 70}, {464, 70}, {464, 50}, {464, 30}, {464, 15}, {232, 30},
 }
 
-// decodedPixels bounds the pixels that the process holds decoded at once, and with them its memory.
-var decodedPixels = semaphore.NewWeighted(maxPixelCount)
+// decodeLock lets the process hold one decoded photo at a time, which bounds its memory.
+// Unlike with a mutex, a waiting request stops at its timeout.
+var decodeLock = semaphore.NewWeighted(1)
+
+var errBusy = apperror.New(apperror.Unavailable, "photo_processing_busy")
 
 // encodeVariants returns the JPEG file of each variant. The encoder writes no metadata.
 func encodeVariants(ctx context.Context, content io.Reader) (map[Variant][]byte, error) {
@@ -35,10 +38,14 @@ func encodeVariants(ctx context.Context, content io.Reader) (map[Variant][]byte,
 	if err != nil {
 		return nil, err
 	}
-	if err := decodedPixels.Acquire(ctx, source.pixelCount); err != nil {
-		return nil, fmt.Errorf("wait for other photos to be decoded: %w", err)
+	err = decodeLock.Acquire(ctx, 1)
+	if errors.Is(err, context.DeadlineExceeded) {
+		return nil, errBusy
 	}
-	defer decodedPixels.Release(source.pixelCount)
+	if err != nil {
+		return nil, err
+	}
+	defer decodeLock.Release(1)
 
 	decoded, err := source.decode()
 	if err != nil {
@@ -69,16 +76,11 @@ func encodeThumbnail(source image.Image) (file []byte, err error) {
 	return file, err
 }
 
-// encodeJPEG draws source over white, since JPEG has no transparency.
 func encodeJPEG(source image.Image, quality int) ([]byte, error) {
-	bounds := source.Bounds()
-	canvas := image.NewRGBA(bounds)
-	draw.Draw(canvas, bounds, image.NewUniform(color.White), image.Point{}, draw.Src)
-	draw.Draw(canvas, bounds, source, bounds.Min, draw.Over)
-
 	var file bytes.Buffer
-	if err := jpeg.Encode(&file, canvas, &jpeg.Options{Quality: quality}); err != nil {
-		return nil, fmt.Errorf("encode JPEG of size %v: %w", bounds.Size(), err)
+	// The encoder has a fast path for NRGBA, and none for the NRGB that resizing returns.
+	if err := imaging.Encode(&file, imaging.AsNRGBA(source), imaging.JPEG, imaging.JPEGQuality(quality)); err != nil {
+		return nil, fmt.Errorf("encode JPEG of size %v: %w", source.Bounds().Size(), err)
 	}
 	return file.Bytes(), nil
 }
