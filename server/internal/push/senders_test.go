@@ -3,6 +3,7 @@ package push
 import (
 	"errors"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -58,7 +59,7 @@ func TestPlatformsAreOffUntilConfigured(t *testing.T) {
 }
 
 func TestInvalidCredentialsNameTheirVariable(t *testing.T) {
-	environment := append(testpush.StartAPNs(t).Environment, testpush.StartFCM(t).Environment...)
+	environment := slices.Concat(testpush.StartAPNs(t).Environment, testpush.StartFCM(t).Environment)
 	for _, override := range []string{
 		"APNS_TOPIC=", "APNS_KEY_FILE=missing.p8", "APNS_KEY_FILE=push.go", "FCM_CREDENTIALS_FILE=missing.json", "FCM_CREDENTIALS_FILE=push.go",
 	} {
