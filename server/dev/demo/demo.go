@@ -59,7 +59,7 @@ func Seed(ctx context.Context, instance *application.Application, now time.Time)
 		services: services,
 		now:      now,
 		today:    clock.DateInJapan(now),
-		random:   rand.New(rand.NewPCG(1, 1)),
+		random:   rand.New(rand.NewPCG(1, 2)),
 		data:     data,
 		areas:    areas,
 	}
