@@ -18,8 +18,7 @@ import (
 
 func newSignInInstances(t *testing.T) [2]*testserver.Server {
 	first := testserver.New(t)
-	second := testserver.New(t, func(dependencies *application.Dependencies) { dependencies.Database = first.Handler.Database })
-	return [2]*testserver.Server{first, second}
+	return [2]*testserver.Server{first, first.NewInstance()}
 }
 
 // newSignInServerBehindProxy allows codesPerIP codes and trusts the address that test requests come from.

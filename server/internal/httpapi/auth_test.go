@@ -12,7 +12,6 @@ import (
 
 	"machipit/server/api"
 	"machipit/server/internal/account"
-	"machipit/server/internal/application"
 	"machipit/server/internal/locale"
 	"machipit/server/test/testserver"
 	"machipit/server/test/testsmtp"
@@ -160,10 +159,8 @@ func TestSignInCodeDoesNotWorkForAnotherEmail(t *testing.T) {
 func TestStoredSignInCodeIsUselessWithoutTheSecret(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	otherServer := testserver.New(t, func(dependencies *application.Dependencies) {
-		dependencies.Database = server.Handler.Database
-		dependencies.Config.SignIn.Secret = "another secret"
-	})
+	otherServer := server.NewInstance()
+	otherServer.Handler.Auth.Settings.Secret = "another secret"
 
 	response := verifySignInCode(otherServer.AsGuest(), receiveSignInCode(server))
 

@@ -69,12 +69,13 @@ func TestSentReminderIsNotRepeatedAfterARestartAndAnUnchangedSave(t *testing.T) 
 	t.Parallel()
 	server, owner, saved := setUpReminder(t)
 	sweepRemindersAt(t, server, reminderFireAt)
-	server.DeliverPushes()
+	require.Len(t, server.DeliverPushes(), 1)
 
+	restarted := server.NewInstance()
 	putVehicle(owner, saved.ID, testserver.Object{"inspectionDue": saved.InspectionDue}).RequireStatus(http.StatusOK)
-	sweepRemindersAt(t, server, reminderFireAt.Add(time.Minute))
+	sweepRemindersAt(t, restarted, reminderFireAt.Add(time.Minute))
 
-	assert.Len(t, server.DeliverPushes(), 1)
+	assert.Empty(t, restarted.DeliverPushes())
 	assert.True(t, listReminders(owner)[0].Sent)
 }
 

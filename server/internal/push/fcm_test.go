@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machipit/server/internal/config"
 	"machipit/server/test/testpush"
 )
 
@@ -62,4 +63,14 @@ func TestFCMRateLimitCarriesRetryAfter(t *testing.T) {
 
 		assert.Equal(t, &RateLimitError{RetryAfter: expected}, sender.Send(t.Context(), testMessage), header)
 	}
+}
+
+func TestAccessTokenTimeoutIsTemporary(t *testing.T) {
+	sender, err := NewFCM(parseSettings[config.FCM](t, testpush.StartFCM(t).Environment), &http.Client{Timeout: time.Nanosecond})
+	require.NoError(t, err)
+
+	err = sender.Send(t.Context(), testMessage)
+
+	assert.ErrorContains(t, err, "get FCM access token")
+	assert.Equal(t, "temporary", classifyError(err))
 }

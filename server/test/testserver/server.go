@@ -15,6 +15,7 @@ import (
 	"machipit/server/internal/application"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/config"
+	"machipit/server/internal/postgres"
 	"machipit/server/test/testdb"
 )
 
@@ -38,7 +39,17 @@ type Server struct {
 // New builds a server that lives until t ends. Its workers do not run until DeliverPushes is called.
 func New(t *testing.T, overrides ...func(*application.Dependencies)) *Server {
 	t.Helper()
-	database := testdb.Open(t, testdb.Create(t))
+	return newOnDatabase(t, testdb.Open(t, testdb.Create(t)), overrides...)
+}
+
+// NewInstance builds another server on the same database, with its own clock and stand-ins.
+func (s *Server) NewInstance() *Server {
+	s.t.Helper()
+	return newOnDatabase(s.t, s.Handler.Database)
+}
+
+func newOnDatabase(t *testing.T, database *postgres.Database, overrides ...func(*application.Dependencies)) *Server {
+	t.Helper()
 	testClock := &fake.Clock{}
 	testClock.Set(StartTime)
 	mailer, pushes := &fake.Mailer{Output: t.Output()}, &fake.PushRecorder{}
@@ -59,7 +70,7 @@ func New(t *testing.T, overrides ...func(*application.Dependencies)) *Server {
 	}
 	instance, err := application.New(dependencies)
 	require.NoError(t, err)
-	return &Server{Application: instance, DB: dependencies.Database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
+	return &Server{Application: instance, DB: database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
 }
 
 // CountRows returns the number of rows in table.

@@ -21,25 +21,39 @@ var signInCodePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
 type Server struct {
 	Port int
 
+	smtpServer     *smtp.Server
 	mutex          sync.Mutex
 	messages       []mail.Message
 	checkRecipient func(address string) error
 }
 
-// Start runs a server until t ends. It offers no TLS unless one of overrides configures it.
+// Listen runs a server until Close is called. It offers no TLS unless one of overrides configures it.
+func Listen(overrides ...func(*smtp.Server)) (*Server, error) {
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	if err != nil {
+		return nil, err
+	}
+	server := &Server{Port: listener.Addr().(*net.TCPAddr).Port}
+	server.smtpServer = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
+	for _, override := range overrides {
+		override(server.smtpServer)
+	}
+	go func() { _ = server.smtpServer.Serve(listener) }() // Serve returns once Close is called.
+	return server, nil
+}
+
+// Start is Listen for a server that runs until t ends.
 func Start(t testing.TB, overrides ...func(*smtp.Server)) *Server {
 	t.Helper()
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	server, err := Listen(overrides...)
 	require.NoError(t, err)
-	server := &Server{Port: listener.Addr().(*net.TCPAddr).Port}
-
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
-	for _, override := range overrides {
-		override(smtpServer)
-	}
-	go func() { _ = smtpServer.Serve(listener) }() // Serve returns when the clean-up closes the server.
-	t.Cleanup(func() { smtpServer.Close() })
+	t.Cleanup(func() { server.Close() })
 	return server
+}
+
+// Close stops the server and closes its connections.
+func (s *Server) Close() error {
+	return s.smtpServer.Close()
 }
 
 // Environment returns the variables that point `machipit serve` at the server.
