@@ -27,6 +27,7 @@ CREATE TABLE bookings (
 );
 CREATE INDEX bookings_shop_status ON bookings (shop_id, status, confirmed_slot);
 CREATE INDEX bookings_shop_schedule ON bookings (shop_id, scheduled_at, id);
+CREATE INDEX bookings_shop_creation ON bookings (shop_id, created_at, id);
 CREATE INDEX bookings_vehicle ON bookings (vehicle_id);
 
 CREATE TABLE reviews (

@@ -144,7 +144,7 @@ func TestFailedContentCommandNamesTheCause(t *testing.T) {
 		"publish-ad square.png --placement home --url https://example.com --alt Tires": "square.png: the banner is 50x50 pixels",
 		"remove-article 9":                                                             "article 9 does not exist",
 		"remove-ad 9":                                                                  "ad 9 does not exist",
-		"hide-review 9":                                                                "review 9: record not found",
+		"hide-review 9":                                                                "review 9 does not exist",
 		"hide-review first":                                                            `ID "first" must be a number`,
 		"dismiss-reports shop 1":                                                       "must be review or ad",
 		"dismiss-reports ad 9":                                                         "ad 9 has no reports",

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"maps"
-	"sync"
 	"testing"
 	"time"
 
@@ -91,11 +90,5 @@ func withConfirmedSlot(slot time.Time) func(*booking.Booking) {
 
 // raceRequests sends the requests concurrently and returns their statuses in argument order.
 func raceRequests(requests ...func() testserver.Response) []int {
-	statuses := make([]int, len(requests))
-	var group sync.WaitGroup
-	for index, send := range requests {
-		group.Go(func() { statuses[index] = send().Status })
-	}
-	group.Wait()
-	return statuses
+	return testserver.CollectConcurrentStatuses(len(requests), func(index int) testserver.Response { return requests[index]() })
 }

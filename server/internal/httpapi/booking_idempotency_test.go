@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"slices"
 	"testing"
 	"time"
 
@@ -34,11 +33,10 @@ func TestRepeatedIdempotencyKeyReturnsFirstBooking(t *testing.T) {
 func TestConcurrentIdempotencyKeyBooksOnce(t *testing.T) {
 	t.Parallel()
 	fixture := newIdempotencyFixture(t)
-	send := func() testserver.Response { return fixture.requestBooking(nil) }
 
-	statuses := raceRequests(slices.Repeat([]func() testserver.Response{send}, 8)...)
+	countByStatus := testserver.CountConcurrentStatuses(8, func(int) testserver.Response { return fixture.requestBooking(nil) })
 
-	assert.Equal(t, slices.Repeat([]int{http.StatusCreated}, 8), statuses)
+	assert.Equal(t, map[int]int{http.StatusCreated: 8}, countByStatus)
 	assert.Len(t, listBookingIDs(fixture.asOwner, ""), 1)
 	assert.Len(t, fixture.listNotifications(fixture.staff), 1)
 }

@@ -8,6 +8,7 @@ import (
 	"unicode/utf8"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/apperror"
@@ -103,11 +104,12 @@ func (s *Service) List(ctx context.Context, shopID entity.ID, viewerID *entity.I
 func (s *Service) SetHidden(ctx context.Context, reviewID entity.ID, hidden bool) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var target Review
-		if err := tx.Take(&target, "id = ?", reviewID).Error; err != nil {
-			return fmt.Errorf("get review %s: %w", reviewID, err)
+		result := tx.Model(&target).Clauses(clause.Returning{}).Where("id = ?", reviewID).Update("hidden", hidden)
+		if result.Error != nil {
+			return fmt.Errorf("update review %s: %w", reviewID, result.Error)
 		}
-		if err := tx.Model(&target).Update("hidden", hidden).Error; err != nil {
-			return fmt.Errorf("update review %s: %w", reviewID, err)
+		if result.RowsAffected == 0 {
+			return fmt.Errorf("review %s does not exist", reviewID)
 		}
 		return RecomputeShopRatings(tx, target.ShopID)
 	})
