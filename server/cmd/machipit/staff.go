@@ -43,7 +43,7 @@ func newAddStaffCommand() *cobra.Command {
 		Short: "Give an account access to a shop's console",
 		Long: `Give an account access to a shop's console, creating the account if needed.
 It applies at once, also on a phone that is already signed in.`,
-		Example: "  machipit add-staff staff@example.com --shop 42",
+		Example: "  machipit add-staff manager@example.jp --shop 42",
 		Args:    cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return changeStaff(command, arguments[0], func(service *staff.Service, email string) error {
