@@ -70,7 +70,7 @@ func newOnDatabase(t *testing.T, database *postgres.Database, overrides ...func(
 	}
 	instance, err := application.New(dependencies)
 	require.NoError(t, err)
-	return &Server{Application: instance, DB: database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
+	return &Server{Application: instance, DB: dependencies.Database.GORM, Clock: testClock, Mailer: mailer, Pushes: pushes, t: t}
 }
 
 // CountRows returns the number of rows in table.
