@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SignInCodeBanner(_props: { apiUrl: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from './environment';
+
+/** Calls the real API, to prepare and inspect what a test does through the screens. */
+export class ApiClient {
+  constructor(
+    readonly session = undefined,
+    readonly baseUrl = API_URL,
+  ) {}
+
+  /** Signs in with the emailed code. Without `email`, it creates a new owner. */
+  static async signIn(email = `${randomUUID()}@example.com`, baseUrl = API_URL) {
+    const guest = new ApiClient(undefined, baseUrl);
+    await guest.send('POST', '/auth/code', { email });
+    const code = await guest.readSignInCode(email);
+    return new ApiClient(await guest.send('POST', '/auth/verify', { email, code }), baseUrl);
+  }
+
+  /** Returns the shared session of 'owner' or 'staff'. Tests must not change the owner's demo data. */
+  static forTestLogin(role) {
+    return new ApiClient(JSON.parse(process.env.E2E_SESSIONS)[role]);
+  }
+
+  async send(method, path, body) {
+    const response = await fetch(this.baseUrl + path, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        ...(this.session && { Authorization: `Bearer ${this.session.token}` }),
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+    return text ? JSON.parse(text) : undefined;
+  }
+
+  get(path) {
+    return this.send('GET', path);
+  }
+
+  async readSignInCode(email) {
+    const { items } = await this.get(`/dev/mail?to=${encodeURIComponent(email)}`);
+    return items[0].body.match(/\d{6}/)[0];
+  }
+
+  /** Returns the first page of a search, such as '/shops', around Chiyoda-ku. */
+  async searchNearChiyoda(path, query = {}) {
+    const { lat, lng } = await this.get('/areas/13101');
+    return (await this.get(`${path}?${new URLSearchParams({ lat, lng, ...query })}`)).items;
+  }
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ShopCouponsSection(_props: { shopId: string }): ReactNode {
+  return null;
+}

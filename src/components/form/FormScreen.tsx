@@ -1,0 +1,81 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
+import { applySubmitError } from '../../utils/formErrors';
+import { Button } from '../Button';
+import { layout } from '../Layout';
+import { NavigationHeader } from '../NavigationHeader';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+
+/** Keeps the focused field and its error above the pinned submit button. */
+const KEYBOARD_CLEARANCE = 140;
+
+interface FormScreenProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** Sends the valid values. When it rejects, the form keeps its input and shows the error. */
+  onSubmit: (values: Output) => Promise<Result>;
+  /** Runs after a successful submit, when leaving the screen no longer asks first. */
+  onSuccess: (result: Result) => void;
+  isSubmitDisabled?: boolean;
+}
+
+/** A scrolling form with a pinned submit button, keyboard avoidance and a discard guard. */
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  onSuccess,
+  isSubmitDisabled,
+  children,
+}: FormScreenProps<Values, Output, Result>): ReactNode {
+  const { t } = useLocale();
+  const isOnline = useIsOnline();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const markSaved = useDiscardGuard(isDirty);
+  const hasErrors = Object.keys(errors).length > 0;
+
+  async function submitValues(values: Output): Promise<void> {
+    try {
+      const result = await onSubmit(values);
+      markSaved();
+      onSuccess(result);
+    } catch (error) {
+      applySubmitError(form, error);
+    }
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader title={title} />}
+      footer={
+        <>
+          {hasErrors && (
+            <Notice tone="danger" message={errors.root?.message ?? t('common.fixErrors')} />
+          )}
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            isDisabled={!isOnline || isSubmitDisabled}
+            onPress={form.handleSubmit(submitValues)}
+          />
+        </>
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.screenContent}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}

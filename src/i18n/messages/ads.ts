@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const ads = defineMessages({ en: {}, ja: {} });
