@@ -1,6 +1,6 @@
 import type { TokenStorage } from '../adapters/types';
 import { useSessionStore } from '../stores/sessionStore';
-import type { Session } from './generated';
+import type { Session, User } from './generated';
 import { ACCOUNT_SCOPE, queryClient } from './queryClient';
 
 function clearAccountQueries(): void {
@@ -11,6 +11,11 @@ export async function startSession(tokenStorage: TokenStorage, session: Session)
   await tokenStorage.writeToken(session.token);
   clearAccountQueries();
   useSessionStore.setState(session);
+}
+
+/** Ignores a late response that belongs to an account that has since signed out. */
+export function updateSessionUser(user: User): void {
+  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
 }
 
 export async function endSession(tokenStorage: TokenStorage): Promise<void> {

@@ -1,3 +1,50 @@
 import { defineMessages } from '../defineMessages';
 
-export const calendar = defineMessages({ en: {}, ja: {} });
+export const calendar = defineMessages({
+  en: {
+    chooseDate: 'Choose a date',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    changeMonth: '{{month}}, change year and month',
+    eraYear: '{{year}} ({{era}} {{eraYear}})',
+    firstEraYear: '{{year}} ({{era}} 1)',
+    eras: { reiwa: 'Reiwa', heisei: 'Heisei', showa: 'Showa' },
+    months: {
+      '01': 'Jan',
+      '02': 'Feb',
+      '03': 'Mar',
+      '04': 'Apr',
+      '05': 'May',
+      '06': 'Jun',
+      '07': 'Jul',
+      '08': 'Aug',
+      '09': 'Sep',
+      '10': 'Oct',
+      '11': 'Nov',
+      '12': 'Dec',
+    },
+  },
+  ja: {
+    chooseDate: '日付を選ぶ',
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    changeMonth: '{{month}}、年と月を変更',
+    eraYear: '{{year}}年（{{era}}{{eraYear}}年）',
+    firstEraYear: '{{year}}年（{{era}}元年）',
+    eras: { reiwa: '令和', heisei: '平成', showa: '昭和' },
+    months: {
+      '01': '1月',
+      '02': '2月',
+      '03': '3月',
+      '04': '4月',
+      '05': '5月',
+      '06': '6月',
+      '07': '7月',
+      '08': '8月',
+      '09': '9月',
+      '10': '10月',
+      '11': '11月',
+      '12': '12月',
+    },
+  },
+});
