@@ -1,3 +1,40 @@
 import { defineMessages } from '../defineMessages';
 
-export const catalog = defineMessages({ en: {}, ja: {} });
+export const catalog = defineMessages({
+  en: {
+    title: 'Choose a car',
+    placeholder: 'Choose make and model',
+    searchCars: 'Search make or model',
+    searchModels: 'Search models',
+    savedCars: 'My vehicles',
+    makes: 'Makes',
+    models: 'Models',
+    allMakes: 'All makes',
+    allModels: 'All {{make}} models',
+    noMatches: 'Nothing in the list matches “{{keyword}}”.',
+    unlisted: 'Car not listed',
+    unlistedHint: 'Type the make and model yourself',
+    backToList: 'Back to list',
+    make: 'Make',
+    model: 'Model',
+    useCar: 'Use this car',
+  },
+  ja: {
+    title: '車種を選ぶ',
+    placeholder: 'メーカー・車種を選択',
+    searchCars: 'メーカー・車種名でさがす',
+    searchModels: '車種名でさがす',
+    savedCars: 'マイカー',
+    makes: 'メーカー',
+    models: '車種',
+    allMakes: 'メーカー一覧',
+    allModels: '{{make}}のすべての車種',
+    noMatches: '「{{keyword}}」に一致する車種はありません。',
+    unlisted: '一覧にない車',
+    unlistedHint: 'メーカーと車種を直接入力します',
+    backToList: '一覧に戻る',
+    make: 'メーカー',
+    model: '車種',
+    useCar: 'この車に決定',
+  },
+});

@@ -1,0 +1,67 @@
+import {
+  type InfiniteData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type Coupon,
+  type CouponList,
+  getCoupon,
+  type Purpose,
+  searchCoupons,
+  type SearchCouponsData,
+} from '../services/generated';
+import { cursorPagination, findCachedListItem } from '../services/queryClient';
+import { MAX_RADIUS_KM } from '../utils/distance';
+import { useSearchArea } from './useSearchArea';
+
+/** The stored cache is bounded per kind, so searches never evict Home's list. */
+const LIST_KINDS = ['couponSearch', 'homeCoupons', 'bookableCoupons'] as const;
+
+type CouponListQuery = UseInfiniteQueryResult<InfiniteData<CouponList>>;
+
+function useCouponList(
+  kind: (typeof LIST_KINDS)[number],
+  query: SearchCouponsData['query'],
+): CouponListQuery {
+  return useInfiniteQuery({
+    queryKey: [kind, query],
+    queryFn: ({ pageParam, signal }) =>
+      searchCoupons({ query: { ...query, cursor: pageParam }, signal }),
+    ...cursorPagination,
+    meta: { persist: 'recent' },
+  });
+}
+
+export function useCouponSearch(radiusKm: number, purpose: Purpose | undefined): CouponListQuery {
+  return useCouponList('couponSearch', { ...useSearchArea().origin, radiusKm, purpose });
+}
+
+/** Uses the maximum radius, so that a rural area has results too. */
+export function useHomeCoupons(): CouponListQuery {
+  return useCouponList('homeCoupons', { ...useSearchArea().origin, radiusKm: MAX_RADIUS_KM });
+}
+
+/** Lists a shop's active, unexpired coupons, including those that start later. */
+export function useBookableCoupons(shopId: string): CouponListQuery {
+  return useCouponList('bookableCoupons', { shopId });
+}
+
+/** Opens from a cached list at once, also offline. It stays idle without `couponId`. */
+export function useCoupon(couponId: string | undefined): UseQueryResult<Coupon> {
+  return useQuery({
+    queryKey: ['coupon', couponId],
+    queryFn: couponId ? ({ signal }) => getCoupon({ path: { id: couponId }, signal }) : skipToken,
+    initialData: () => (couponId ? findCachedCoupon(couponId) : undefined),
+    initialDataUpdatedAt: 0,
+    meta: { persist: 'recent' },
+  });
+}
+
+function findCachedCoupon(couponId: string): Coupon | undefined {
+  return LIST_KINDS.map((kind) => findCachedListItem<Coupon>([kind], couponId)).find(Boolean);
+}
