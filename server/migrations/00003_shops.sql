@@ -1,12 +1,12 @@
 -- +goose Up
--- One bit for each purpose, part category and repair type of package worktype. "other" has none.
+-- One bit for each purpose, part category and repair type, in the order of package worktype.
 CREATE FUNCTION to_work_mask(work text[]) RETURNS integer IMMUTABLE PARALLEL SAFE RETURN (
-    SELECT coalesce(bit_or(1 << array_position(ARRAY[
+    SELECT coalesce(bit_or(1 << (array_position(ARRAY[
         'parts_install', 'repair', 'oil_change', 'inspection',
         'tires_wheels', 'suspension', 'drive_system', 'intake_exhaust', 'lights_blinkers', 'exterior_aero',
         'navigation_toll_tag', 'repainting', 'scratch_dent', 'glass_coating', 'undercarriage', 'drivetrain',
         'intake_exhaust_repair', 'engine', 'lights_blinkers_repair', 'sheet_metal', 'electrical'
-    ], item)), 0) FROM unnest(work) AS item
+    ], item) - 1)), 0) FROM unnest(work) AS item
 );
 
 CREATE TABLE shops (
@@ -67,6 +67,7 @@ CREATE TABLE work_records (
     FOREIGN KEY (shop_id, lat, lng) REFERENCES shops (id, lat, lng) ON UPDATE CASCADE ON DELETE CASCADE
 ) WITH (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0);
 CREATE INDEX work_records_shop ON work_records (shop_id, published_at, id);
+-- One covering index for each combination of the model and category filters.
 CREATE INDEX work_records_cell ON work_records (cell, published_at)
     INCLUDE (id, unit_x, unit_y, unit_z, search_make);
 CREATE INDEX work_records_model ON work_records (search_model, cell, published_at)

@@ -33,6 +33,8 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any query here runs.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default of 4 models a rotating disk, and makes a search scan a whole index range instead of its cells.
+	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

@@ -1,10 +1,11 @@
 package shop
 
 import (
+	"slices"
+
 	"gorm.io/gorm"
 
 	"machipit/server/internal/geo"
-	"machipit/server/internal/postgres"
 	"machipit/server/internal/textnorm"
 	"machipit/server/internal/worktype"
 )
@@ -35,12 +36,24 @@ func (f Filter) GetPurposes() []worktype.Purpose {
 
 func (f Filter) apply(query *gorm.DB) *gorm.DB {
 	query = query.Where(f.Circle.Condition())
-	if purposes := f.GetPurposes(); len(purposes) > 0 {
-		query = query.Where("(SELECT to_work_mask(?::text[] || ?::text[])) & ~work_mask = 0",
-			postgres.TextArray[worktype.Purpose](purposes), postgres.TextArray[worktype.Category]{f.PartCategory, f.RepairType})
+	if mask := f.getWorkMask(); mask != 0 {
+		query = query.Where("work_mask & ? = ?", mask, mask)
 	}
 	if keyword := textnorm.FoldForSearch(f.Keyword); keyword != "" {
 		query = query.Where("strpos(search_name, ?) > 0", keyword)
 	}
 	return query
+}
+
+// getWorkMask numbers its bits as the SQL function to_work_mask does. CategoryOther has no bit.
+func (f Filter) getWorkMask() (mask int) {
+	for _, purpose := range f.GetPurposes() {
+		mask |= 1 << slices.Index(worktype.Purposes, purpose)
+	}
+	for index, category := range slices.Concat(worktype.PartCategories, worktype.RepairTypes) {
+		if category == f.PartCategory || category == f.RepairType {
+			mask |= 1 << (len(worktype.Purposes) + index)
+		}
+	}
+	return mask
 }

@@ -3,11 +3,14 @@ package shop
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"machipit/server/internal/entity"
+	"machipit/server/internal/geo"
 	"machipit/server/internal/pagination"
 )
 
@@ -37,9 +40,8 @@ type searchKey struct {
 
 type searchRow struct {
 	Shop
-	Score      int64
-	Proximity  float64
-	TotalCount int
+	Score     int64
+	Proximity float64
 }
 
 // Search returns the page after cursor of the shops that match filter. The first page has TotalCount.
@@ -50,34 +52,44 @@ func (s *Service) Search(ctx context.Context, filter Filter, sort Sort, cursor s
 		return pagination.Page[Shop]{}, pagination.ErrInvalidCursor
 	}
 
-	score, proximity := gorm.Expr(scoreBySort[sort]), filter.Circle.Center.Proximity()
-	matches := filter.apply(s.DB.Table("shops")).Session(&gorm.Session{})
-	keys := matches.Select("id, ? AS score, ? AS proximity", score, proximity)
-	query := s.DB.WithContext(ctx).Select("*")
+	// Both queries scan every shop in the circle, so they run concurrently.
+	matches := filter.apply(s.DB.Table("shops")).WithContext(ctx)
+	var counting errgroup.Group
+	var totalCount int64
 	if after == nil {
-		query = query.Select("*, (?) AS total_count", matches.Select("count(*)"))
-	} else {
+		counting.Go(func() error { return matches.Count(&totalCount).Error })
+	}
+	page, err := findPage(matches, filter.Circle.Center, sort, after)
+	if err := errors.Join(err, counting.Wait()); err != nil {
+		return pagination.Page[Shop]{}, fmt.Errorf("search shops: %w", err)
+	}
+	if after == nil {
+		page.TotalCount = new(int(totalCount))
+	}
+	return page, nil
+}
+
+func findPage(matches *gorm.DB, center geo.Point, sort Sort, after *searchKey) (pagination.Page[Shop], error) {
+	score, proximity := gorm.Expr(scoreBySort[sort]), center.Proximity()
+	keys := matches.Select("id, ? AS score, ? AS proximity", score, proximity)
+	if after != nil {
 		keys = keys.Where("(?, ?, id) < (?, ?, ?)", score, proximity, after.Score, after.Proximity, after.ID)
 	}
 	// The keys come from the index alone; only the page's rows are read from the table.
 	const order = "score DESC, proximity DESC, id DESC"
 	var rows []searchRow
-	err = query.Table("(?) AS keys", keys.Order(order).Limit(pagination.QueryLimit)).
-		Joins("JOIN shops USING (id)").Order(order).Find(&rows).Error
+	err := matches.Session(&gorm.Session{NewDB: true}).Table("(?) AS keys", keys.Order(order).Limit(pagination.QueryLimit)).
+		Select("*").Joins("JOIN shops USING (id)").Order(order).Find(&rows).Error
 	if err != nil {
-		return pagination.Page[Shop]{}, fmt.Errorf("search shops: %w", err)
+		return pagination.Page[Shop]{}, err
 	}
 
 	rowPage, err := pagination.NewPage(rows, func(row searchRow) searchKey {
 		return searchKey{Sort: sort, Score: row.Score, Proximity: row.Proximity, ID: row.ID}
 	})
 	page := pagination.Page[Shop]{NextCursor: rowPage.NextCursor}
-	totalCount := 0
 	for _, row := range rowPage.Items {
-		page.Items, totalCount = append(page.Items, row.Shop), row.TotalCount
-	}
-	if after == nil {
-		page.TotalCount = &totalCount
+		page.Items = append(page.Items, row.Shop)
 	}
 	return page, err
 }

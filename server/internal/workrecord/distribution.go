@@ -1,6 +1,9 @@
 package workrecord
 
-import "math"
+import (
+	"math"
+	"slices"
+)
 
 // maxClosedBinCount gives 8 to 15 bins, since one round width is at most twice the one before.
 const maxClosedBinCount = 15
@@ -26,11 +29,12 @@ type Frequency struct {
 	RecordCount int
 }
 
-// Frequencies is in ascending order of Total.
+// Frequencies has one element for each distinct total.
 type Frequencies []Frequency
 
-// NewDistribution summarises frequencies, which must not be empty.
+// NewDistribution summarises frequencies, which must not be empty. It sorts them in place.
 func NewDistribution(frequencies Frequencies) Distribution {
+	slices.SortFunc(frequencies, func(a, b Frequency) int { return a.Total - b.Total })
 	p25, p75 := frequencies.getPercentile(0.25), frequencies.getPercentile(0.75)
 	outlierThreshold := p75 + (p75-p25)*3/2 // Tukey's upper fence.
 	return Distribution{

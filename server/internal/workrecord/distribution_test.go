@@ -1,8 +1,6 @@
 package workrecord_test
 
 import (
-	"maps"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -21,8 +19,8 @@ func summarizeTotals(totals []int) workrecord.Distribution {
 		countByTotal[total]++
 	}
 	var frequencies workrecord.Frequencies
-	for _, total := range slices.Sorted(maps.Keys(countByTotal)) {
-		frequencies = append(frequencies, workrecord.Frequency{Total: total, RecordCount: countByTotal[total]})
+	for total, recordCount := range countByTotal {
+		frequencies = append(frequencies, workrecord.Frequency{Total: total, RecordCount: recordCount})
 	}
 	return workrecord.NewDistribution(frequencies)
 }

@@ -55,8 +55,7 @@ func (s *Service) GetStatistics(ctx context.Context, scope shop.Scope, filter Fi
 
 func computeStatistics(matches *gorm.DB, priceScope PriceScope) (Statistics, error) {
 	var frequencies Frequencies
-	err := matches.Select("parts_cost + labor_cost AS total, count(*) AS record_count").
-		Group("total").Order("total").Find(&frequencies).Error
+	err := matches.Select("parts_cost + labor_cost AS total, count(*) AS record_count").Group("total").Find(&frequencies).Error
 	if err != nil {
 		return Statistics{}, fmt.Errorf("count totals in scope %s: %w", priceScope, err)
 	}
