@@ -1,18 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { BookingInput, CalendarDate } from '../services/generated';
+import type { BookingInput, CalendarDate, CouponState } from '../services/generated';
 
 /** The shop to book, and the fields to prefill. */
 export type BookingRequestParams = Pick<BookingInput, 'shopId'> &
   Partial<Pick<BookingInput, 'service' | 'category' | 'couponId' | 'vehicleId' | 'note'>>;
+
+export type ConsoleSegment = 'requests' | 'records' | 'coupons' | 'profile';
 
 export type TabParamList = {
   Home: undefined;
   Search: { shouldFocusKeyword?: boolean } | undefined;
   Bookings: undefined;
   Vehicles: undefined;
-  Console: undefined;
+  Console: { segment?: ConsoleSegment; couponState?: CouponState } | undefined;
   Account: undefined;
 };
 

@@ -47,7 +47,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-export function selectStoredQueries(queries: StoredQuery[]): StoredQuery[] {
+function selectStoredQueries(queries: StoredQuery[]): StoredQuery[] {
   const recentCountByKind = new Map<unknown, number>();
   return [...queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -43,6 +44,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const hasErrors = Object.keys(errors).length > 0;
 
   async function submitValues(values: Output): Promise<void> {
+    Keyboard.dismiss();
     try {
       const result = await onSubmit(values);
       markSaved();
@@ -72,7 +74,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.screenContent}
+        // Input during a submit would be lost when the screen closes.
+        contentContainerStyle={[layout.screenContent, isSubmitting && { pointerEvents: 'none' }]}
       >
         {children}
       </KeyboardAwareScrollView>
