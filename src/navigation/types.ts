@@ -12,7 +12,7 @@ export type ConsoleSegment = 'requests' | 'records' | 'coupons' | 'profile';
 export type TabParamList = {
   Home: undefined;
   Search: { shouldFocusKeyword?: boolean } | undefined;
-  Bookings: undefined;
+  Bookings: { newBookingId: string } | undefined;
   Vehicles: undefined;
   Console: { segment?: ConsoleSegment; couponState?: CouponState } | undefined;
   Account: undefined;
@@ -39,7 +39,7 @@ export type StackParamList = {
   AccountDeletion: undefined;
   /** Staff reach their own vehicles and bookings from Account, since they have no such tabs. */
   MyVehicles: undefined;
-  MyBookings: undefined;
+  MyBookings: { newBookingId: string } | undefined;
   VehicleEditor: { vehicleId: string; inspectionDue?: CalendarDate } | undefined;
   BookingRequest: BookingRequestParams;
   BookingDetail: { bookingId: string };
