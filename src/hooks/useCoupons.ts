@@ -11,7 +11,6 @@ import {
   type Coupon,
   type CouponList,
   getCoupon,
-  type Purpose,
   searchCoupons,
   type SearchCouponsData,
 } from '../services/generated';
@@ -22,23 +21,21 @@ import { useSearchArea } from './useSearchArea';
 /** The stored cache is bounded per kind, so searches never evict Home's list. */
 const LIST_KINDS = ['couponSearch', 'homeCoupons', 'bookableCoupons'] as const;
 
+type CouponFilters = SearchCouponsData['query'];
 type CouponListQuery = UseInfiniteQueryResult<InfiniteData<CouponList>>;
 
-function useCouponList(
-  kind: (typeof LIST_KINDS)[number],
-  query: SearchCouponsData['query'],
-): CouponListQuery {
+function useCouponList(kind: (typeof LIST_KINDS)[number], filters: CouponFilters): CouponListQuery {
   return useInfiniteQuery({
-    queryKey: [kind, query],
+    queryKey: [kind, filters],
     queryFn: ({ pageParam, signal }) =>
-      searchCoupons({ query: { ...query, cursor: pageParam }, signal }),
+      searchCoupons({ query: { ...filters, cursor: pageParam }, signal }),
     ...cursorPagination,
     meta: { persist: 'recent' },
   });
 }
 
-export function useCouponSearch(radiusKm: number, purpose: Purpose | undefined): CouponListQuery {
-  return useCouponList('couponSearch', { ...useSearchArea().origin, radiusKm, purpose });
+export function useCouponSearch(filters: CouponFilters): CouponListQuery {
+  return useCouponList('couponSearch', filters);
 }
 
 /** Uses the maximum radius, so that a rural area has results too. */

@@ -16,7 +16,7 @@ import {
   type WorkRecord,
   type WorkRecordList,
 } from '../services/generated';
-import { cursorPagination, findCachedListItem } from '../services/queryClient';
+import { cursorPagination, findCachedListItem, queryClient } from '../services/queryClient';
 import { useSearchStore } from '../stores/searchStore';
 import { MAX_RADIUS_KM } from '../utils/distance';
 import { useSearchArea } from './useSearchArea';
@@ -24,8 +24,8 @@ import { useSearchArea } from './useSearchArea';
 /** The stored cache is bounded per kind, so searches never evict Home's list. */
 const LIST_KINDS = ['workRecordSearch', 'homeWorkRecords', 'shopWorkRecords'] as const;
 
-type WorkRecordFilters = NonNullable<SearchWorkRecordsData['query']>;
-type WorkRecordListQuery = UseInfiniteQueryResult<InfiniteData<WorkRecordList>>;
+export type WorkRecordFilters = NonNullable<SearchWorkRecordsData['query']>;
+export type WorkRecordListQuery = UseInfiniteQueryResult<InfiniteData<WorkRecordList>>;
 
 function useWorkRecordList(
   kind: (typeof LIST_KINDS)[number],
@@ -53,8 +53,17 @@ export function useWorkRecordFilters(): WorkRecordFilters {
   };
 }
 
+/** Its `refetch` also refetches the price statistics, so that one retry or pull updates both. */
 export function useWorkRecordSearch(filters: WorkRecordFilters): WorkRecordListQuery {
-  return useWorkRecordList('workRecordSearch', filters);
+  const query = useWorkRecordList('workRecordSearch', filters);
+
+  return {
+    ...query,
+    refetch: () => {
+      void queryClient.invalidateQueries({ queryKey: ['priceStatistics'] });
+      return query.refetch();
+    },
+  };
 }
 
 /** Stays idle while `filters` has no category. */

@@ -43,11 +43,12 @@ export function searchModels(makes: CatalogMake[], keyword: string): CarName[] {
   });
 }
 
-/** Returns each make and model once, without any other field of `cars`. */
+/** Drops the other fields of a vehicle or work record. */
+export function pickCarName({ make, model, makeJa, modelJa }: CarName): CarName {
+  return { make, model, makeJa, modelJa };
+}
+
 export function getDistinctCarNames(cars: CarName[]): CarName[] {
-  const carByName = new Map<string, CarName>();
-  for (const { make, model, makeJa, modelJa } of cars) {
-    carByName.set(`${make} ${model}`, { make, model, makeJa, modelJa });
-  }
+  const carByName = new Map(cars.map((car) => [`${car.make} ${car.model}`, pickCarName(car)]));
   return [...carByName.values()];
 }

@@ -13,7 +13,8 @@ import { formatTotalCost } from '../../utils/prices';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column, layout, Row } from '../Layout';
-import { WorkRecordThumbnail } from './WorkRecordThumbnail';
+import { Photo } from '../Photo';
+import { getCategoryAppearance } from './getCategoryAppearance';
 
 interface WorkRecordCardProps {
   record: WorkRecord;
@@ -29,7 +30,13 @@ export function WorkRecordCard({ record, onPress, hasShopLine }: WorkRecordCardP
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      {record.layout === 'full' && <WorkRecordThumbnail record={record} style={styles.photo} />}
+      {record.layout === 'full' && (
+        <Photo
+          url={record.thumbnailUrl}
+          placeholderIcon={getCategoryAppearance(record.category).icon}
+          style={styles.photo}
+        />
+      )}
       <Column fill>
         <AppText variant="label" numberOfLines={2}>
           {record.title}
