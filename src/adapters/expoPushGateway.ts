@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
 import { zPushData } from '../services/generated/zod.gen';
-import type { PushGateway, PushMessage } from './types';
+import type { PushGateway, PushMessage, PushPermission } from './types';
 
 const ANDROID_CHANNEL_ID = 'default';
 
@@ -18,6 +18,28 @@ function toPushMessage(
     : undefined;
 }
 
+/** Android 13 reports `denied` before its first prompt, so `canAskAgain` decides. */
+function toPushPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
+async function getPermission(): Promise<PushPermission> {
+  return toPushPermission(await Notifications.getPermissionsAsync());
+}
+
+/** Skips a request that cannot prompt: on Android each one briefly sends the app to the background. */
+async function requestPermission(): Promise<PushPermission> {
+  const permission = await getPermission();
+  return permission === 'undetermined'
+    ? toPushPermission(await Notifications.requestPermissionsAsync())
+    : permission;
+}
+
+/** No notification handler is set, so a foreground push reaches `onMessage` without a system banner. */
 export const expoPushGateway: PushGateway = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
 
@@ -29,13 +51,11 @@ export const expoPushGateway: PushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const permission = await Notifications.requestPermissionsAsync();
-    return permission.granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+    if ((await requestPermission()) !== 'granted') return null;
+    return String((await Notifications.getDevicePushTokenAsync()).data);
   },
 
-  async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
-  },
+  getPermission,
 
   onMessage(handler) {
     function deliverNotification(

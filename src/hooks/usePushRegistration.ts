@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { PushPermission } from '../adapters/types';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { queryClient } from '../services/queryClient';
+import { useSessionStore } from '../stores/sessionStore';
 import { useUpdateAccount } from './useAccount';
 
 const PERMISSION_QUERY_KEY = ['pushPermission'];
@@ -27,10 +28,11 @@ export function usePushRegistration(): PushRegistration {
   async function requestPush(): Promise<void> {
     try {
       const pushToken = await pushGateway.register();
-      if (pushToken)
+      if (pushToken && pushToken !== useSessionStore.getState().user?.pushToken) {
         await accountUpdate.mutateAsync({ pushToken, pushPlatform: pushGateway.platform });
+      }
     } catch {
-      // SessionEffects registers again on the next return to the foreground.
+      // useAccountSync registers again on the next return to the foreground.
     }
     await queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
   }

@@ -1,5 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
-export function SignInScreen(): ReactNode {
-  return null;
+import { CodeStep } from '../../components/account/CodeStep';
+import { EmailStep } from '../../components/account/EmailStep';
+import type { StackScreenProps } from '../../navigation/types';
+import { useUser } from '../../stores/sessionStore';
+
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactNode {
+  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
+  const isSignedIn = useUser() !== null;
+  const bookingRequest = route.params?.bookingRequest;
+
+  // An effect, because the booking route exists only after the navigator has rendered with a user.
+  useEffect(() => {
+    if (!isSignedIn) return;
+    if (bookingRequest) navigation.replace('BookingRequest', bookingRequest);
+    else navigation.goBack();
+  }, [isSignedIn, bookingRequest, navigation]);
+
+  return isCodeSent ? (
+    <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />
+  ) : (
+    <EmailStep
+      initialEmail={email}
+      onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })}
+    />
+  );
 }
