@@ -28,6 +28,8 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 
 interface MonthCalendarProps extends DateRange {
   selectedDate?: CalendarDate;
+  /** For a choice of several dates. */
+  selectedDates?: CalendarDate[];
   isDateDisabled?: (date: CalendarDate) => boolean;
   onSelect: (date: CalendarDate) => void;
   /** Defaults to the month of `selectedDate`, or else of today. */
@@ -39,6 +41,7 @@ interface MonthCalendarProps extends DateRange {
 /** One month of days. Dates are plain strings, so the phone's time zone has no effect. */
 export function MonthCalendar({
   selectedDate,
+  selectedDates,
   isDateDisabled,
   onSelect,
   initialMonth,
@@ -54,7 +57,7 @@ export function MonthCalendar({
       date,
       {
         today: date === today,
-        selected: date === selectedDate,
+        selected: date === selectedDate || selectedDates?.includes(date),
         disabled: !overlapsRange(date, range) || isDateDisabled?.(date),
       },
     ]),
