@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { useNow } from '../../contexts/ClockContext';
+import type { BookingForm } from '../../hooks/useBookingForm';
+import { useCoupon } from '../../hooks/useCoupons';
+import { useLocale } from '../../hooks/useLocale';
+import {
+  findDuplicatedSlotIndex,
+  hasSlotPassed,
+  isCouponValidOnSlot,
+} from '../../utils/bookingSlots';
+import type { ShopSchedule } from '../../utils/openingHours';
+import { AppText } from '../AppText';
+import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
+import { formatRank } from '../bookings/formatBooking';
+import { PickerField } from '../form/PickerField';
+import { Column } from '../Layout';
+import { SlotSheet } from './SlotSheet';
+
+interface SlotFieldsProps {
+  form: BookingForm;
+  schedule: ShopSchedule;
+}
+
+export function SlotFields({ form, schedule }: SlotFieldsProps): ReactNode {
+  const { t, formatDate } = useLocale();
+  const now = useNow();
+  const { field, formState } = useController({
+    control: form.control,
+    name: 'preferredSlots',
+    exact: false,
+  });
+  const { value: slots, onChange } = field;
+  const couponId = useWatch({ control: form.control, name: 'couponId' });
+  const coupon = useCoupon(couponId ?? undefined).data;
+  const [editedIndex, setEditedIndex] = useState<number>();
+
+  /** Reports the problem of a chosen slot at once, without waiting for a submit. */
+  function describeSlotError(slot: string, index: number): string | undefined {
+    const submitError = formState.errors.preferredSlots?.[index]?.message;
+    if (!slot) return submitError;
+
+    const duplicatedIndex = findDuplicatedSlotIndex(slots, index);
+    if (duplicatedIndex !== -1) {
+      return t('bookings.request.slotDuplicate', { rank: formatRank(duplicatedIndex, t) });
+    }
+    if (hasSlotPassed(slot, now)) return t('bookings.request.slotPassed');
+    if (index === 0 && coupon && !isCouponValidOnSlot(coupon, slot)) {
+      return t('bookings.request.firstSlotOutsideCoupon', {
+        from: formatDate(coupon.validFrom, 'monthDay'),
+        to: formatDate(coupon.validTo, 'monthDay'),
+      });
+    }
+    return submitError;
+  }
+
+  /** Keeps the sheet open for the next empty choice, unless `slot` is a duplicate, whose error has to show. */
+  function selectSlot(slot: string): void {
+    const nextSlots = slots.map((current, index) => (index === editedIndex ? slot : current));
+    const emptyIndex = nextSlots.indexOf('');
+    onChange(nextSlots);
+    // The server's verdict on the coupon depended on the first slot.
+    if (editedIndex === 0) form.clearErrors('couponId');
+    setEditedIndex(emptyIndex === -1 || slots.includes(slot) ? undefined : emptyIndex);
+  }
+
+  return (
+    <Column gap="sm">
+      {slots.map((slot, index) => (
+        <Column key={index} gap="xs">
+          <PickerField
+            isLabelHidden
+            icon="calendar-outline"
+            label={t('bookings.choice', { rank: formatRank(index, t) })}
+            prefix={formatRank(index, t)}
+            value={slot && formatDate(slot, 'slot')}
+            placeholder={t('bookings.request.slotPlaceholder')}
+            error={describeSlotError(slot, index)}
+            onPress={() => setEditedIndex(index)}
+          />
+          {index > 0 && <CouponValidityWarning coupon={coupon} slot={slot} />}
+        </Column>
+      ))}
+      <AppText variant="caption" color="textMuted">
+        {t('bookings.request.slotsHint')}
+      </AppText>
+      {editedIndex !== undefined && (
+        <SlotSheet
+          schedule={schedule}
+          coupon={coupon}
+          slots={slots}
+          editedIndex={editedIndex}
+          onChangeIndex={setEditedIndex}
+          onSelect={selectSlot}
+          onClose={() => setEditedIndex(undefined)}
+        />
+      )}
+    </Column>
+  );
+}

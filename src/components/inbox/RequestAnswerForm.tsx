@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../contexts/ClockContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { Booking } from '../../services/generated';
+import { hasSlotPassed } from '../../utils/bookingSlots';
+import { Button } from '../Button';
+import { layout, Row } from '../Layout';
+import { ConfirmSheet, confirmationSchema } from './ConfirmSheet';
+import { DeclineSheet, declineSchema } from './DeclineSheet';
+import { SlotRadioGroup } from './SlotRadioGroup';
+
+/** The staff's answer to a request: confirm one of its slots, or decline it. */
+export function RequestAnswerForm({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLocale();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const [chosenSlot, setChosenSlot] = useState<string>();
+  const [openSheet, setOpenSheet] = useState<'confirm' | 'decline'>();
+  // The forms are outside their sheets, so that closing a sheet keeps the typed text.
+  const confirmationForm = useSchemaForm(confirmationSchema, { shopMessage: '' });
+  const declineForm = useSchemaForm(declineSchema, { declineReason: '' });
+
+  const futureSlots = booking.preferredSlots.filter((slot) => !hasSlotPassed(slot, now));
+  const selectedSlot = chosenSlot ?? futureSlots[0];
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  function openConfirmSheet(): void {
+    // Fixes the default selection, which would otherwise move on when its time passes.
+    setChosenSlot(selectedSlot);
+    setOpenSheet('confirm');
+  }
+
+  return (
+    <>
+      <SlotRadioGroup booking={booking} selectedSlot={selectedSlot} onSelect={setChosenSlot} />
+      <Row gap="sm">
+        <Button
+          variant="outline"
+          label={t('inbox.decline.action')}
+          isDisabled={!isOnline}
+          onPress={() => setOpenSheet('decline')}
+          style={styles.declineButton}
+        />
+        <Button
+          label={t('inbox.confirm.action')}
+          isDisabled={!isOnline || futureSlots.length === 0}
+          onPress={openConfirmSheet}
+          style={layout.fill}
+        />
+      </Row>
+      {openSheet === 'confirm' && !!selectedSlot && (
+        <ConfirmSheet
+          booking={booking}
+          slot={selectedSlot}
+          form={confirmationForm}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'decline' && (
+        <DeclineSheet booking={booking} form={declineForm} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  declineButton: { minWidth: '36%' },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { ConfirmationOptions } from '../adapters/types';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { isRefusal } from '../services/apiError';
+import { invalidateBookings, updateCachedBooking } from '../services/bookingCache';
+import {
+  type Booking,
+  type BookingInput,
+  type BookingPatch,
+  createBooking,
+  updateBooking,
+} from '../services/generated';
+import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
+import { showErrorToast, showSuccessToast } from '../utils/toast';
+import { useLocale } from './useLocale';
+
+/** Every request of one mounted form has the same Idempotency-Key, so a resubmit cannot book twice. */
+export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInput> {
+  const [idempotencyKey] = useState(() => randomUUID());
+
+  return useMutation({
+    mutationFn: (body) => createBooking({ body, headers: { 'Idempotency-Key': idempotencyKey } }),
+    // The server saves contactName and contactPhone to the account.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, 'user'] }),
+    // A request that timed out may still have been applied.
+    onSettled: invalidateBookings,
+  });
+}
+
+export interface BookingChange {
+  /** With `confirmation`, it asks first. */
+  applyChange(patch: BookingPatch, confirmation?: ConfirmationOptions): Promise<void>;
+  isPending: boolean;
+  /** The last failure, except a status conflict. */
+  error: Error | null;
+}
+
+function isStatusConflict(error: unknown): boolean {
+  return isRefusal(error, 'booking_status_conflict');
+}
+
+/** Changes a booking's status. If the other party changed it first, it opens the current state. */
+export function useBookingChange(bookingId: string): BookingChange {
+  const navigation = useNavigation();
+  const { requestConfirmation } = useAdapters();
+  const { t } = useLocale();
+  const mutation = useMutation({
+    mutationFn: (body: BookingPatch) => updateBooking({ path: { id: bookingId }, body }),
+    onSuccess(booking) {
+      updateCachedBooking(booking);
+      showSuccessToast(t(`bookings.toasts.${booking.status}`));
+    },
+    onError(error) {
+      if (!isStatusConflict(error)) return;
+      showErrorToast(error.message);
+      navigation.navigate('BookingDetail', { bookingId });
+    },
+    onSettled: invalidateBookings,
+  });
+
+  return {
+    async applyChange(patch, confirmation) {
+      if (!confirmation || (await requestConfirmation(confirmation))) mutation.mutate(patch);
+    },
+    isPending: mutation.isPending,
+    error: isStatusConflict(mutation.error) ? null : mutation.error,
+  };
+}
