@@ -7,7 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useNow } from '../contexts/ClockContext';
 import {
+  type CalendarDate,
   type Coupon,
   type CouponList,
   getCoupon,
@@ -15,7 +17,9 @@ import {
   type SearchCouponsData,
 } from '../services/generated';
 import { cursorPagination, findCachedListItem } from '../services/queryClient';
+import { getCouponState } from '../utils/couponValidity';
 import { MAX_RADIUS_KM } from '../utils/distance';
+import { toJapanDate } from '../utils/japanTime';
 import { useSearchArea } from './useSearchArea';
 
 /** The stored cache is bounded per kind, so searches never evict Home's list. */
@@ -25,13 +29,24 @@ type CouponFilters = SearchCouponsData['query'];
 type CouponListQuery = UseInfiniteQueryResult<InfiniteData<CouponList>>;
 
 function useCouponList(kind: (typeof LIST_KINDS)[number], filters: CouponFilters): CouponListQuery {
+  const today = toJapanDate(useNow());
+
   return useInfiniteQuery({
     queryKey: [kind, filters],
     queryFn: ({ pageParam, signal }) =>
       searchCoupons({ query: { ...filters, cursor: pageParam }, signal }),
     ...cursorPagination,
+    select: (data) => ({ ...data, pages: data.pages.map((page) => omitEndedCoupons(page, today)) }),
     meta: { persist: 'recent' },
   });
+}
+
+/** The server lists no ended coupon, but a cached page can be older than a coupon's last day. */
+function omitEndedCoupons(page: CouponList, today: CalendarDate): CouponList {
+  return {
+    ...page,
+    items: page.items.filter((coupon) => getCouponState(coupon, today) !== 'ended'),
+  };
 }
 
 export function useCouponSearch(filters: CouponFilters): CouponListQuery {

@@ -32,18 +32,6 @@ export function AdBanner({ placement, style }: AdBannerProps): ReactNode {
   if (!ad || ad.imageUrl === failedImageUrl) return null;
   return (
     <View style={[styles.frame, style]}>
-      <Touchable
-        role="link"
-        aria-label={t('ads.link', { text: ad.altText })}
-        onPress={() => openWebPage(ad.targetUrl)}
-      >
-        <Image
-          source={resolveApiUrl(ad.imageUrl)}
-          accessibilityLabel=""
-          onError={() => setFailedImageUrl(ad.imageUrl)}
-          style={styles.image}
-        />
-      </Touchable>
       <Row gap="sm" style={styles.caption}>
         <Tag label={t('ads.label')} />
         <AppText
@@ -61,6 +49,18 @@ export function AdBanner({ placement, style }: AdBannerProps): ReactNode {
           onPress={() => setIsReporting(true)}
         />
       </Row>
+      <Touchable
+        role="link"
+        aria-label={t('ads.link', { text: ad.altText })}
+        onPress={() => openWebPage(ad.targetUrl)}
+      >
+        <Image
+          source={resolveApiUrl(ad.imageUrl)}
+          accessibilityLabel=""
+          onError={() => setFailedImageUrl(ad.imageUrl)}
+          style={styles.image}
+        />
+      </Touchable>
       {isReporting && (
         <ReportSheet targetType="ad" targetId={ad.id} onClose={() => setIsReporting(false)} />
       )}

@@ -46,7 +46,7 @@ function buildStyleSheet({ colors, isDark }: Theme): string {
     html { color-scheme: ${isDark ? 'dark' : 'light'}; font: -apple-system-body; }
     body {
       margin: 0;
-      font-family: system-ui, sans-serif;
+      font-family: -apple-system, Roboto, Helvetica, sans-serif;
       line-height: 1.65;
       overflow-wrap: break-word;
       color: ${colors.text};

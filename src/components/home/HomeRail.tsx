@@ -2,9 +2,11 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { flattenPages, type Page } from '../../services/queryClient';
 import { radii, spacing } from '../../theme';
+import { LoadFailure } from '../LoadFailure';
 import { Notice } from '../Notice';
 import { QueryContent, type QueryState } from '../QueryContent';
 import { SectionHeader } from '../SectionHeader';
@@ -36,6 +38,7 @@ export function HomeRail<Item extends { id: string }>({
   onSeeAll,
 }: HomeRailProps<Item>): ReactNode {
   const { t } = useLocale();
+  const isOnline = useIsOnline();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = Math.min(cardWidth * Math.max(1, fontScale), windowWidth * MAX_CARD_WIDTH_RATIO);
   const items = flattenPages(query.data).slice(0, MAX_ITEM_COUNT);
@@ -54,6 +57,9 @@ export function HomeRail<Item extends { id: string }>({
         title={title}
         action={{ label: t('common.seeAll'), onPress: () => onSeeAll(items) }}
       />
+      {query.isRefetchError && !query.isFetching && isOnline && (
+        <LoadFailure isInline error={query.error} onRetry={query.refetch} />
+      )}
       <QueryContent
         isInline
         query={query}

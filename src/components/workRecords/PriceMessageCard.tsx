@@ -33,5 +33,5 @@ export function PriceMessageCard({ title, message, children }: PriceMessageCardP
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md },
+  card: { padding: spacing.md },
 });

@@ -51,7 +51,8 @@ export function WorkRecordResults({
       {(statistics) => <PriceStatisticsCard statistics={statistics} />}
     </QueryContent>
   ) : (
-    <PricePrompt onShowAllJobs={onShowAllJobs} />
+    // The header mounts again when the rows arrive, which would cancel a tap on the prompt.
+    query.data && <PricePrompt onShowAllJobs={onShowAllJobs} />
   );
 
   return (
