@@ -33,6 +33,8 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Uses the full height, for content whose length changes while the user types. */
   isFullHeight?: boolean;
+  /** A change scrolls the content back to the top. */
+  scrollResetKey?: string;
 }
 
 /**
@@ -46,6 +48,7 @@ export function Sheet({
   toolbar,
   footer,
   isFullHeight,
+  scrollResetKey,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -103,7 +106,7 @@ export function Sheet({
             </Row>
             {toolbar}
           </View>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView key={scrollResetKey} keyboardShouldPersistTaps="handled">
             <View
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
               style={styles.content}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useNow } from '../contexts/ClockContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useLocale } from '../hooks/useLocale';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, radii, spacing } from '../theme';
 import { toJapanDate } from '../utils/japanTime';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -49,6 +49,14 @@ function LastUpdated({ updatedAt }: { updatedAt: Date }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  offline: { minHeight: 38, paddingHorizontal: spacing.lg, backgroundColor: colors.inverseSurface },
+  offline: {
+    // The banner extends under the header, behind a BrandHeader's rounded corners.
+    zIndex: -1,
+    marginTop: -radii.sheet,
+    paddingTop: radii.sheet + spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.inverseSurface,
+  },
   refetchFailure: { paddingHorizontal: spacing.xs, backgroundColor: colors.dangerTint },
 }));
