@@ -30,7 +30,7 @@ export function createFakeAdapters() {
     pushGateway: new FakePushGateway('test-device-token'),
     linkOpener: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     photoPicker: {
-      pickPhotos: jest.fn(async () => [{ uri: 'file:///photo.jpg', width: 800, height: 600 }]),
+      pickPhotos: jest.fn(async () => [{ uri: 'file:///photo.jpg' }]),
       prepareUpload: jest.fn(async () => new Blob(['jpeg'])),
     },
     ShopMap: BlankMap,

@@ -51,8 +51,6 @@ export interface ConfirmationOptions {
 
 export interface PickedPhoto {
   uri: string;
-  width: number;
-  height: number;
 }
 
 export interface PhotoPicker {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -15,6 +15,9 @@ import { Screen } from '../Screen';
 
 /** Keeps the focused field and its error above the pinned submit button. */
 const KEYBOARD_CLEARANCE = 140;
+
+/** Turns the discard guard off, for a child that ends the form without submitting it. */
+export const MarkSavedContext = createContext<() => void>(() => {});
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
   title: string;
@@ -77,7 +80,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
         // Input during a submit would be lost when the screen closes.
         contentContainerStyle={[layout.screenContent, isSubmitting && { pointerEvents: 'none' }]}
       >
-        {children}
+        <MarkSavedContext value={markSaved}>{children}</MarkSavedContext>
       </KeyboardAwareScrollView>
     </Screen>
   );

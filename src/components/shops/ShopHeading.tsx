@@ -54,5 +54,10 @@ export function ShopHeading({ shop }: { shop: Shop }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ratingRow: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.sm, marginBottom: -2 },
+  ratingRow: {
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -spacing.sm,
+    marginBottom: -2,
+  },
 });

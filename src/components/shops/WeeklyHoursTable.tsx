@@ -4,7 +4,8 @@ import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
 import type { Shop } from '../../services/generated';
 import { getWeekday, toJapanDate } from '../../utils/japanTime';
-import { formatTimeOfDay, WEEKDAYS } from '../../utils/openingHours';
+import { WEEKDAYS } from '../../utils/openingHours';
+import { formatTimeRange } from '../../utils/weeklyHours';
 import { AppText } from '../AppText';
 import { Column, layout, Row } from '../Layout';
 
@@ -23,9 +24,7 @@ export function WeeklyHoursTable({ shop }: { shop: Shop }): ReactNode {
       <Row key={weekday} style={layout.spaceBetween}>
         <AppText weight={weight}>{t(`common.weekdays.${weekday}`)}</AppText>
         <AppText weight={weight} color={hours ? 'text' : 'textMuted'}>
-          {hours
-            ? `${formatTimeOfDay(hours.opens)} – ${formatTimeOfDay(hours.closes)}`
-            : t('shops.closedAllDay')}
+          {hours ? formatTimeRange(hours) : t('shops.closedAllDay')}
         </AppText>
       </Row>
     );

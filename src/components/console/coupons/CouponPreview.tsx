@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useLocale } from '../../../hooks/useLocale';
+import type { CouponInput } from '../../../services/generated';
+import { type CouponFormControl, discountSchema } from '../../../utils/couponForm';
+import { CouponHero } from '../../coupons/CouponHero';
+import { CouponTicket } from '../../coupons/CouponTicket';
+import { useCouponValidity } from '../../coupons/useCouponValidity';
+import { Field } from '../../form/Field';
+
+interface CouponPreviewProps {
+  control: CouponFormControl;
+}
+
+/** Returns the coupon as typed so far, with placeholders for an empty title and an invalid value. */
+function usePreviewCoupon(control: CouponFormControl): CouponInput {
+  const { t } = useLocale();
+
+  return useWatch({
+    control,
+    compute: (values) => ({
+      ...values,
+      title: values.title.trim() || t('console.coupons.previewTitle'),
+      value: discountSchema.safeParse(values).data?.value ?? 0,
+    }),
+  });
+}
+
+export function CouponHeroPreview({ control }: CouponPreviewProps): ReactNode {
+  const coupon = usePreviewCoupon(control);
+  const { state } = useCouponValidity(coupon);
+
+  return <CouponHero offer={coupon} isEnded={state === 'ended'} />;
+}
+
+export function CouponTicketPreview({
+  control,
+  shopName,
+}: CouponPreviewProps & { shopName: string }): ReactNode {
+  const { t } = useLocale();
+  const coupon = usePreviewCoupon(control);
+
+  return (
+    <Field label={t('console.coupons.listPreview')}>
+      <CouponTicket offer={coupon} subtitle={shopName} />
+    </Field>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+
+import { useNow } from '../../../contexts/ClockContext';
+import { useLocale } from '../../../hooks/useLocale';
+import type { CalendarDate } from '../../../services/generated';
+import { toggleItem } from '../../../utils/arrays';
+import { toJapanDate } from '../../../utils/japanTime';
+import { Button } from '../../Button';
+import { MonthCalendar } from '../../calendar/MonthCalendar';
+import { Chip, ChipGroup } from '../../Chip';
+import { Field } from '../../form/Field';
+import { Sheet } from '../../Sheet';
+
+interface ClosedDatesFieldProps {
+  value: CalendarDate[];
+  onChange: (dates: CalendarDate[]) => void;
+  error?: string;
+}
+
+export function ClosedDatesField({ value, onChange, error }: ClosedDatesFieldProps): ReactNode {
+  const { t, formatDate } = useLocale();
+  const today = toJapanDate(useNow());
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function toggleDate(date: CalendarDate): void {
+    onChange(toggleItem(value, date).sort());
+  }
+
+  return (
+    <Field
+      isOptional
+      label={t('console.hours.closedDates')}
+      hint={t('console.hours.closedDatesHint')}
+      error={error}
+    >
+      <ChipGroup>
+        {value.map((date) => (
+          <Chip
+            key={date}
+            isSelected
+            kind="checkbox"
+            icon="close"
+            label={formatDate(date, 'weekdayMonthDay')}
+            onPress={() => toggleDate(date)}
+          />
+        ))}
+        <Chip
+          kind="button"
+          icon="add"
+          label={t('console.hours.addDates')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ChipGroup>
+      {isSheetOpen && (
+        <Sheet
+          title={t('console.hours.closedDates')}
+          footer={<Button label={t('console.done')} onPress={() => setIsSheetOpen(false)} />}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <MonthCalendar minDate={today} selectedDates={value} onSelect={toggleDate} />
+        </Sheet>
+      )}
+    </Field>
+  );
+}
