@@ -52,6 +52,7 @@ export function ReviewMenu({ review }: { review: Review }): ReactNode {
                 icon="eye-off"
                 title={t('reviews.hiddenAuthors.hide')}
                 subtitle={t('reviews.hiddenAuthors.hideHint')}
+                accessory={false}
                 onPress={() => hideAuthor(authorId)}
               />
             )}
