@@ -12,6 +12,8 @@ export class FakePushGateway implements PushGateway {
   /** How the user answers the permission prompt. */
   promptAnswer: PushPermission = 'granted';
   registrationCount = 0;
+  /** The push whose tap launched the app. The first handler receives it. */
+  launchMessage?: PushMessage;
   private readonly handlers = new Set<(message: PushMessage) => void>();
 
   constructor(readonly token: string) {}
@@ -28,6 +30,8 @@ export class FakePushGateway implements PushGateway {
 
   onMessage(handler: (message: PushMessage) => void): Unsubscribe {
     this.handlers.add(handler);
+    if (this.launchMessage) handler(this.launchMessage);
+    this.launchMessage = undefined;
     return () => this.handlers.delete(handler);
   }
 

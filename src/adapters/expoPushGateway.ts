@@ -18,25 +18,14 @@ function toPushMessage(
     : undefined;
 }
 
-/** Android 13 reports `denied` before its first prompt, so `canAskAgain` decides. */
-function toPushPermission({
-  status,
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-  return !granted && canAskAgain ? 'undetermined' : status;
-}
-
 async function getPermission(): Promise<PushPermission> {
-  return toPushPermission(await Notifications.getPermissionsAsync());
-}
-
-/** Skips a request that cannot prompt: on Android each one briefly sends the app to the background. */
-async function requestPermission(): Promise<PushPermission> {
-  const permission = await getPermission();
-  return permission === 'undetermined'
-    ? toPushPermission(await Notifications.requestPermissionsAsync())
-    : permission;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (Platform.OS === 'android' && status === 'denied' && canAskAgain) {
+    // Android 13 also reports `denied` before its first prompt. The channel exists once `register` has asked.
+    const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+    return channel ? 'denied' : 'undetermined';
+  }
+  return status;
 }
 
 /** No notification handler is set, so a foreground push reaches `onMessage` without a system banner. */
@@ -44,6 +33,7 @@ export const expoPushGateway: PushGateway = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
 
   async register() {
+    let permission = await getPermission();
     if (Platform.OS === 'android') {
       // Android 13 shows the permission prompt only once a channel exists.
       await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
@@ -51,7 +41,11 @@ export const expoPushGateway: PushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    if ((await requestPermission()) !== 'granted') return null;
+    // Only when it can prompt: on Android a request can pause the app, and resuming registers again.
+    if (permission === 'undetermined') {
+      permission = (await Notifications.requestPermissionsAsync()).status;
+    }
+    if (permission !== 'granted') return null;
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
 

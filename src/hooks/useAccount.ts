@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { isRefusal } from '../services/apiError';
 import {
   type AccountPatch,
   deleteAccount,
@@ -48,7 +49,10 @@ export function useUpdateAccount(): UseMutationResult<User, Error, AccountPatch>
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { tokenStorage } = useAdapters();
   return useMutation({
-    mutationFn: () => deleteSession(),
+    mutationFn: () =>
+      deleteSession().catch((error) => {
+        if (!isRefusal(error, 'unauthenticated')) throw error;
+      }),
     onSuccess: () => endSession(tokenStorage),
   });
 }

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { isRefusal } from '../services/apiError';
 import {
   deleteVehicle,
   listVehicles,
@@ -56,7 +57,11 @@ export function useDeleteVehicle(vehicleId: string): UseMutationResult<void, Err
   const updateList = useVehicleListUpdate();
 
   return useMutation({
-    mutationFn: () => deleteVehicle({ path: { id: vehicleId } }),
+    mutationFn: () =>
+      deleteVehicle({ path: { id: vehicleId } }).catch((error) => {
+        // Another phone, or an attempt that timed out, has already deleted it.
+        if (!isRefusal(error, 'not_found')) throw error;
+      }),
     onSuccess: () => updateList(vehicleId),
   });
 }

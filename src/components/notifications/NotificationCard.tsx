@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
 import { useOpenNotification } from '../../hooks/useNotifications';
 import type { Notification, NotificationKind } from '../../services/generated';
 import type { Tone } from '../../theme';
+import { countDaysBetween, toJapanDate } from '../../utils/japanTime';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
 import { Column, layout, Row } from '../Layout';
 import { Tag } from '../Tag';
+
+const MAX_RECENT_AGE_DAYS = 30;
 
 const KIND_APPEARANCE: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   inspection_reminder: { icon: 'alarm', tone: 'primary' },
@@ -25,6 +29,7 @@ const KIND_APPEARANCE: Record<NotificationKind, { icon: IconName; tone: Tone }> 
 export function NotificationCard({ notification }: { notification: Notification }): ReactNode {
   const { t, formatDate } = useLocale();
   const openNotification = useOpenNotification();
+  const ageInDays = countDaysBetween(toJapanDate(notification.createdAt), toJapanDate(useNow()));
 
   return (
     <Card
@@ -42,7 +47,10 @@ export function NotificationCard({ notification }: { notification: Notification 
         </Row>
         <AppText color={notification.read ? 'textMuted' : 'text'}>{notification.body}</AppText>
         <AppText variant="caption" color="textMuted">
-          {formatDate(notification.createdAt, 'monthDayTime')}
+          {formatDate(
+            notification.createdAt,
+            ageInDays > MAX_RECENT_AGE_DAYS ? 'fullDate' : 'monthDayTime',
+          )}
         </AppText>
       </Column>
     </Card>

@@ -11,7 +11,9 @@ export function ReminderSummaryRow({ user }: { user: User }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const isEnabled = user.remindersEnabled && user.reminderLeadDays.length > 0;
-  const leadDays = user.reminderLeadDays.join(t('common.listSeparator'));
+  const others = user.reminderLeadDays.slice(0, -1).join(t('common.listSeparator'));
+  const last = user.reminderLeadDays.at(-1);
+  const leadDays = others ? t('vehicles.leadDaysList', { others, last }) : last;
   const state = isEnabled ? 'remindersOn' : 'remindersOff';
 
   return (
