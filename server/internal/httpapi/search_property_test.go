@@ -96,7 +96,7 @@ func TestWorkRecordSearchEqualsBruteForce(t *testing.T) {
 		scenario := drawSearchScenario(t, server)
 		records := drawRows(t, server, func(t *rapid.T) workrecord.WorkRecord {
 			publisher := rapid.SampledFrom(scenario.shops).Draw(t, "shop")
-			age := rapid.SampledFrom([]time.Duration{0, time.Microsecond, time.Hour, 10000 * time.Hour}).Draw(t, "age")
+			age := rapid.SampledFrom([]time.Duration{0, time.Microsecond, 72 * time.Hour, 1000 * time.Hour, 10000 * time.Hour}).Draw(t, "age")
 			return workrecord.WorkRecord{
 				ShopID: publisher.ID, Lat: publisher.Lat, Lng: publisher.Lng, Layout: workrecord.LayoutFull, Category: "engine",
 				PerformedOn: testserver.Today, PublishedAt: testserver.StartTime.Add(-age),
