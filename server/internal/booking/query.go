@@ -12,6 +12,7 @@ import (
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/pagination"
+	"machipit/server/internal/shop"
 )
 
 // InboxCounts holds the sizes of the inbox views that need the staff's action.
@@ -72,7 +73,7 @@ func isVisibleTo(viewer account.User) clause.Expr {
 
 // selectBookings starts a query that fills the shop and the computed fields of each booking.
 func selectBookings(db *gorm.DB, viewer account.User, now time.Time) *gorm.DB {
-	return db.Model(&Booking{}).Preload("Shop").Select(`
+	return db.Model(&Booking{}).Preload("Shop", shop.SelectSummary).Select(`
 		bookings.*,
 		? AS is_past,
 		(SELECT rating FROM reviews WHERE booking_id = bookings.id) AS review_rating,

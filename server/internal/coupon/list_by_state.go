@@ -11,6 +11,7 @@ import (
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/pagination"
+	"machipit/server/internal/shop"
 )
 
 // State groups a shop's coupons for its staff.
@@ -29,7 +30,7 @@ func (s *Service) ListByState(ctx context.Context, shopID entity.ID, state State
 	if err != nil {
 		return pagination.Page[Coupon]{}, err
 	}
-	query := s.DB.WithContext(ctx).Preload("Shop").
+	query := s.DB.WithContext(ctx).Preload("Shop", shop.SelectSummary).
 		Where("shop_id = ?", shopID).Where(state.toCondition(clock.DateInJapan(s.Clock.Now())))
 	if lastID != nil {
 		query = query.Where("id < ?", *lastID)
