@@ -79,3 +79,15 @@ test('a guest finds a coupon from publication until deactivation', async ({
   const coupons = await new ApiClient().searchNearChiyoda('/coupons');
   expect(coupons.map((coupon) => coupon.title)).not.toContain(title);
 });
+
+test('a shop position outside Japan is refused', async ({ phone, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 51.5, longitude: -0.12 });
+  await phone.launch('/console/profile', { client: ApiClient.forTestLogin('staff') });
+  await phone.tapButton('Use my location');
+  await phone.getByText('51.50000, -0.12000').waitFor();
+
+  await phone.tapButton('Save changes');
+
+  await expect(phone.getByText('Choose a position in Japan.').first()).toBeVisible();
+});

@@ -67,7 +67,7 @@ export const consoleRecords = defineMessages({
     costCard: '費用',
     partsCost: '部品代',
     laborCost: '工賃',
-    costHint: '税込で入力してください。持込パーツの部品代は0円とします。',
+    costHint: '税込で入力します。持込パーツの部品代は0円です。',
     inspectionCostHint:
       '法定費用を除き、税込で入力してください。部品を使わなかった場合は0円とします。',
     layoutCard: '写真と説明',

@@ -95,6 +95,17 @@ test('one weekday can have its own hours', async () => {
   expect((await saveChanges()).weeklyHours).toEqual([{ ...sunday, closes: '15:00' }, ...otherDays]);
 });
 
+test('different hours are kept when the user declines to replace them', async () => {
+  const [sunday, ...otherDays] = sampleShop.weeklyHours;
+  const weeklyHours = [{ ...sunday, closes: '15:00' }, ...otherDays];
+  adapters.requestConfirmation.mockResolvedValue(false);
+  await openEditor({ weeklyHours });
+
+  await pressRadio('Same every day');
+
+  expect((await saveChanges()).weeklyHours).toEqual(weeklyHours);
+});
+
 test('hours that close before they open cannot be set', async () => {
   await openEditor();
   await pressButton(/^Opening hours/);

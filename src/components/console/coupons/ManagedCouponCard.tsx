@@ -44,6 +44,6 @@ export function ManagedCouponCard({ coupon }: { coupon: Coupon }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { borderRadius: radii.card, backgroundColor: colors.inset },
+  container: { borderWidth: 1, borderColor: colors.border, borderRadius: radii.card },
   actions: { flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: spacing.lg },
 }));

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useLocale } from '../../../hooks/useLocale';
 import type { OpeningHours } from '../../../services/generated';
 import { toggleItem } from '../../../utils/arrays';
 import { WEEKDAYS } from '../../../utils/openingHours';
 import {
+  formatTimeRange,
   getUsualTimeRange,
   hasUniformHours,
   setOpenWeekdays,
@@ -19,6 +21,9 @@ import { SegmentedControl } from '../../SegmentedControl';
 import { ChoiceGrid } from './ChoiceGrid';
 import { TimeRangeField } from './TimeRangeField';
 
+/** The narrowest screen on which seven 44-point tiles fit inside a card. */
+const SINGLE_ROW_MIN_WIDTH = 370;
+
 const MODES = ['uniform', 'perDay'] as const;
 type Mode = (typeof MODES)[number];
 
@@ -30,6 +35,7 @@ interface WeeklyHoursFieldProps {
 /** The open weekdays, with one time range for the whole week or one for each day. */
 export function WeeklyHoursField({ value, onChange }: WeeklyHoursFieldProps): ReactNode {
   const { t } = useLocale();
+  const rowCount = useWindowDimensions().width < SINGLE_ROW_MIN_WIDTH ? 2 : 1;
   const openWeekdays = WEEKDAYS.filter((weekday) => value.some((day) => day.weekday === weekday));
 
   return (
@@ -37,7 +43,7 @@ export function WeeklyHoursField({ value, onChange }: WeeklyHoursFieldProps): Re
       <Field label={t('console.hours.openDays')}>
         <ChoiceGrid
           role="checkbox"
-          columnCount={WEEKDAYS.length}
+          columnCount={Math.ceil(WEEKDAYS.length / rowCount)}
           values={WEEKDAYS}
           selectedValues={openWeekdays}
           getLabel={(weekday) => t(`common.weekdays.${weekday}`)}
@@ -61,10 +67,22 @@ export function WeeklyHoursField({ value, onChange }: WeeklyHoursFieldProps): Re
 
 function TimeRangeFields({ value, onChange }: WeeklyHoursFieldProps): ReactNode {
   const { t } = useLocale();
+  const { requestConfirmation } = useAdapters();
   const [mode, setMode] = useState<Mode>(hasUniformHours(value) ? 'uniform' : 'perDay');
   const usualRange = getUsualTimeRange(value);
 
-  function changeMode(nextMode: Mode): void {
+  function confirmUniformHours(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('console.hours.unifyTitle'),
+      message: t('console.hours.unifyMessage', { range: formatTimeRange(usualRange) }),
+      confirmLabel: t('console.hours.unify'),
+      cancelLabel: t('common.cancel'),
+    });
+  }
+
+  async function changeMode(nextMode: Mode): Promise<void> {
+    const overwritesHours = nextMode === 'uniform' && !hasUniformHours(value);
+    if (overwritesHours && !(await confirmUniformHours())) return;
     setMode(nextMode);
     if (nextMode === 'uniform') onChange(setTimeRange(value, usualRange));
   }
