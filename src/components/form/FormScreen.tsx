@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -45,6 +45,12 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const markSaved = useDiscardGuard(isDirty);
   const hasErrors = Object.keys(errors).length > 0;
+
+  // A submit error describes the submitted values, so any edit clears it.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => form.clearErrors('root') }),
+    [form],
+  );
 
   async function submitValues(values: Output): Promise<void> {
     Keyboard.dismiss();

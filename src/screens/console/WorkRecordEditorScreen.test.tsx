@@ -134,6 +134,17 @@ test('a failed save keeps the input', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bumper repainted');
 });
 
+test('an edit clears the message of a failed save', async () => {
+  api.setFault({ kind: 'fail' }, 'PUT /workrecords/{id}');
+  await openSampleRecord();
+  await pressButton('Save changes');
+  await screen.findByText(/Couldn't send/);
+
+  await fillField('Title', 'Bumper repainted');
+
+  expect(screen.queryByText(/Couldn't send/)).toBeNull();
+});
+
 test('the editor opens on the current record, not the cached list row', async () => {
   api.setResponse('GET /workrecords/{id}', { ...sampleWorkRecord, laborCost: 9900 });
   await launchApp({ route: 'Console', account: sampleStaff });
