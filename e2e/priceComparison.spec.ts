@@ -7,10 +7,10 @@ import { expect, test } from './support/fixtures';
 async function searchPriusScratchRepairs(phone) {
   await phone.launch('/search');
   await phone.tapRadio('Work records');
-  await phone.tapButton('Any make or model');
+  await phone.tapButton('Make or model');
   await phone.fillField('Search make or model', 'ぷりうす');
   await phone.tapButton('Toyota Prius');
-  await phone.tapButton('Scratch and dent repair');
+  await phone.tapButton('Dents');
 }
 
 test('acceptance check 4: work record total', async ({ phone }) => {

@@ -64,6 +64,7 @@ export function CarPickerSheet({
       isFullHeight
       title={makeName ?? t('catalog.title')}
       headerAction={make && { label: t('catalog.allMakes'), onPress: () => selectMake(undefined) }}
+      scrollResetKey={`${make?.name} ${keyword}`}
       toolbar={
         <SearchField
           value={searchText}

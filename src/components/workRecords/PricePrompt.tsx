@@ -6,12 +6,12 @@ import { updateSearch } from '../../stores/searchStore';
 import { Chip, ChipGroup } from '../Chip';
 import { PriceMessageCard } from './PriceMessageCard';
 
-const COMMON_CATEGORIES: WorkCategory[] = [
+const COMMON_CATEGORIES = [
   'inspection',
   'oil_change',
   'tires_wheels',
   'scratch_dent',
-];
+] satisfies WorkCategory[];
 
 /** Asks for a category, without which there are no price statistics. */
 export function PricePrompt({ onShowAllJobs }: { onShowAllJobs: () => void }): ReactNode {
@@ -27,7 +27,7 @@ export function PricePrompt({ onShowAllJobs }: { onShowAllJobs: () => void }): R
           <Chip
             key={category}
             kind="button"
-            label={t(`workTypes.categories.${category}`)}
+            label={t(`workRecords.prompt.jobs.${category}`)}
             onPress={() => updateSearch({ workRecordCategory: category })}
           />
         ))}

@@ -28,8 +28,8 @@ export function RecentWorkSection(): ReactNode {
     <HomeRail
       title={t('workRecords.recent')}
       query={recordsQuery}
-      cardWidth={240}
-      skeletonHeight={189}
+      cardWidth={224}
+      skeletonHeight={181}
       emptyMessage={t('workRecords.noneNearby')}
       renderItem={(record) => <WorkRecordTile record={record} />}
       onSeeAll={openUnfilteredSearch}

@@ -78,7 +78,12 @@ function CaptionLine({ name, detail }: { name: string; detail: string }): ReactN
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={layout.shrink}>
         {name}
       </AppText>
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={1.4}
+        style={styles.detail}
+      >
         · {detail}
       </AppText>
     </Row>
@@ -95,5 +100,6 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     paddingTop: spacing.xs,
   },
+  detail: { flexShrink: 0 },
   total: { flexGrow: 1 },
 });

@@ -35,19 +35,19 @@ function getSearchedCar() {
 describe('the car filter', () => {
   test('takes a make and then a model', async () => {
     await openSearch();
-    await pressButton('Any make or model');
+    await pressButton('Make or model');
 
     await pressButton('Toyota');
-    await pressButton(/^Aqua/);
+    await pressButton('Aqua');
 
     expect(getSearchedCar()).toEqual({ make: 'Toyota', model: 'Aqua' });
   });
 
   test('takes a make alone', async () => {
     await openSearch();
-    await pressButton('Any make or model');
+    await pressButton('Make or model');
 
-    await pressButton(/^Honda/);
+    await pressButton('Honda');
     await pressButton('All Honda models');
 
     expect(getSearchedCar()).toEqual({ make: 'Honda', model: undefined });
@@ -57,7 +57,7 @@ describe('the car filter', () => {
     api.setFault({ kind: 'fail' }, 'GET /catalog');
     api.setResponse('GET /workrecords', createPage([]));
     await openSearch({}, { account: sampleOwner });
-    await pressButton('Any make or model');
+    await pressButton('Make or model');
 
     await pressButton('Toyota Prius');
 
@@ -66,7 +66,7 @@ describe('the car filter', () => {
 
   test('takes an unlisted car as trimmed text', async () => {
     await openSearch();
-    await pressButton('Any make or model');
+    await pressButton('Make or model');
     await pressButton(/Car not listed/);
     await user.paste(screen.getByLabelText('Make'), ' Lotus ');
     await user.paste(screen.getByLabelText('Model'), 'Elise');
@@ -78,7 +78,7 @@ describe('the car filter', () => {
 
   test('refuses an unlisted model of more than 50 characters', async () => {
     await openSearch();
-    await pressButton('Any make or model');
+    await pressButton('Make or model');
     await pressButton(/Car not listed/);
     await user.paste(screen.getByLabelText('Make'), 'Lotus');
     await user.paste(screen.getByLabelText('Model'), 'x'.repeat(51));
