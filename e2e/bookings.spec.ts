@@ -20,6 +20,17 @@ async function openSlotSheet(phone, owner) {
   await phone.tapButton(/^1st choice/);
 }
 
+/** Scrolls until the virtualised list has mounted the request's row. */
+async function openInboxRequest(phone, booking) {
+  const row = phone.getByRole('button', new RegExp(booking.vehicle.model));
+  await phone.getByRole('radiogroup', 'Choose a time').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 400);
+    await expect(row).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await row.click();
+}
+
 test('acceptance check 6: booking submission', async ({ phone }) => {
   const { owner } = await createOwnerWithVehicle();
   await openSlotSheet(phone, owner);
@@ -60,7 +71,7 @@ test('acceptance check 8: staff confirm', async ({ phone: ownerPhone, browser })
   const staffPhone = new Phone(await staffContext.newPage());
   await staffPhone.launch('/console', { client: ApiClient.forTestLogin('staff') });
 
-  await staffPhone.tapButton(new RegExp(booking.vehicle.model));
+  await openInboxRequest(staffPhone, booking);
   await staffPhone.tapRadio(secondSlotLabel);
   await staffPhone.tapButton('Confirm');
   await staffPhone.tapButton('Confirm booking');

@@ -24,16 +24,17 @@ export function TimeGrid({ date, slots, chosenSlots, onSelect }: TimeGridProps):
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale) + CELL_PADDING;
   const columnCount = Math.max(2, Math.floor((width - 2 * spacing.lg) / columnWidth));
+  const timeLabels = slots.map((slot) => formatDate(slot, 'time'));
 
   if (slots.length === 0) return <Notice tone="neutral" message={t('bookings.request.noSlots')} />;
   return (
     <View>
-      <Row gap="sm">
-        <AppText role="heading" variant="label" style={layout.fill}>
+      <Row style={[layout.wrap, layout.spaceBetween]}>
+        <AppText role="heading" variant="label">
           {formatDate(date, 'weekdayMonthDay')}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {t('bookings.request.japanTime')}
+          {t('bookings.request.timeRange', { from: timeLabels[0], to: timeLabels.at(-1) })}
         </AppText>
       </Row>
       <Row style={[layout.wrap, styles.grid]}>

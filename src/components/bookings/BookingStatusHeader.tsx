@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
@@ -13,6 +13,9 @@ import { Column, Row } from '../Layout';
 import { type BookingViewer, formatBookingJob } from './formatBooking';
 import { STAGE_APPEARANCE } from './stageAppearance';
 
+/** Below this window width, a slot fits on one line only in the smaller headline. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface BookingStatusHeaderProps {
   booking: Booking;
   viewer: BookingViewer;
@@ -21,6 +24,7 @@ interface BookingStatusHeaderProps {
 export function BookingStatusHeader({ booking, viewer }: BookingStatusHeaderProps): ReactNode {
   const styles = useStyles();
   const { t, formatDate, formatCarName } = useLocale();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const stage = getBookingStage(booking, useNow());
   const { icon, tone } = STAGE_APPEARANCE[stage];
 
@@ -42,7 +46,12 @@ export function BookingStatusHeader({ booking, viewer }: BookingStatusHeaderProp
           <AppText variant="label" color="onBrand">
             {t(`bookings.statuses.${booking.status}`)}
           </AppText>
-          <AppText role="heading" variant="pageTitle" color="onBrand" style={styles.headline}>
+          <AppText
+            role="heading"
+            variant="pageTitle"
+            color="onBrand"
+            style={isNarrow ? styles.narrowHeadline : styles.headline}
+          >
             {formatHeadline()}
           </AppText>
         </Column>
@@ -59,5 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
   header: { gap: spacing.md, padding: spacing.lg + spacing.xs, borderRadius: radii.sheet },
   disc: { padding: spacing.md, borderRadius: radii.round, backgroundColor: colors.onBrandOverlay },
   headline: { fontSize: 21, lineHeight: 28 },
+  narrowHeadline: { fontSize: 17, lineHeight: 24 },
   divider: { height: 1, backgroundColor: colors.onBrandOverlay },
 }));

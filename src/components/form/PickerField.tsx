@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -33,7 +34,7 @@ export function PickerField({
         style={[frameStyles.frame, !!fieldProps.error && frameStyles.invalid]}
       >
         {!!prefix && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.prefix}>
             {prefix}
           </AppText>
         )}
@@ -50,3 +51,8 @@ export function PickerField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the values of stacked fields.
+  prefix: { minWidth: 26 },
+});

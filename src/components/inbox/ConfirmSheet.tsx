@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useBookingChange } from '../../hooks/useBookingMutations';
+import type { BookingChange } from '../../hooks/useBookingMutations';
 import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
 import { zBookingPatch } from '../../services/generated/zod.gen';
@@ -20,12 +20,18 @@ interface ConfirmSheetProps {
   booking: Booking;
   slot: string;
   form: UseFormReturn<z.infer<typeof confirmationSchema>>;
+  change: BookingChange;
   onClose: () => void;
 }
 
-export function ConfirmSheet({ booking, slot, form, onClose }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  booking,
+  slot,
+  form,
+  change,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
   const { t, formatDate } = useLocale();
-  const change = useBookingChange(booking.id);
   const confirmBooking = form.handleSubmit(({ shopMessage }) =>
     change.applyChange({ status: 'confirmed', confirmedSlot: slot, shopMessage }),
   );

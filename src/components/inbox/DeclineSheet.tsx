@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useBookingChange } from '../../hooks/useBookingMutations';
+import type { BookingChange } from '../../hooks/useBookingMutations';
 import { useLocale } from '../../hooks/useLocale';
 import { i18n } from '../../i18n';
-import type { Booking } from '../../services/generated';
 import { zBookingPatch } from '../../services/generated/zod.gen';
 import { Chip, ChipGroup } from '../Chip';
 import { FormTextField } from '../form/FormTextField';
@@ -23,14 +22,13 @@ export const declineSchema = z.object({
 });
 
 interface DeclineSheetProps {
-  booking: Booking;
   form: UseFormReturn<z.infer<typeof declineSchema>>;
+  change: BookingChange;
   onClose: () => void;
 }
 
-export function DeclineSheet({ booking, form, onClose }: DeclineSheetProps): ReactNode {
+export function DeclineSheet({ form, change, onClose }: DeclineSheetProps): ReactNode {
   const { t } = useLocale();
-  const change = useBookingChange(booking.id);
   const currentReason = useWatch({ control: form.control, name: 'declineReason' });
   const declineRequest = form.handleSubmit(({ declineReason }) =>
     change.applyChange({ status: 'declined', declineReason }),

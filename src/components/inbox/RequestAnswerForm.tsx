@@ -2,13 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../contexts/ClockContext';
+import { useBookingChange } from '../../hooks/useBookingMutations';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { getSubmitErrorMessage } from '../../services/apiError';
 import type { Booking } from '../../services/generated';
 import { hasSlotPassed } from '../../utils/bookingSlots';
 import { Button } from '../Button';
 import { layout, Row } from '../Layout';
+import { Notice } from '../Notice';
 import { ConfirmSheet, confirmationSchema } from './ConfirmSheet';
 import { DeclineSheet, declineSchema } from './DeclineSheet';
 import { SlotRadioGroup } from './SlotRadioGroup';
@@ -20,7 +23,8 @@ export function RequestAnswerForm({ booking }: { booking: Booking }): ReactNode 
   const isOnline = useIsOnline();
   const [chosenSlot, setChosenSlot] = useState<string>();
   const [openSheet, setOpenSheet] = useState<'confirm' | 'decline'>();
-  // The forms are outside their sheets, so that closing a sheet keeps the typed text.
+  // These are outside the sheets, so that closing one loses neither typed text nor a failure.
+  const change = useBookingChange(booking.id);
   const confirmationForm = useSchemaForm(confirmationSchema, { shopMessage: '' });
   const declineForm = useSchemaForm(declineSchema, { declineReason: '' });
 
@@ -37,6 +41,9 @@ export function RequestAnswerForm({ booking }: { booking: Booking }): ReactNode 
   return (
     <>
       <SlotRadioGroup booking={booking} selectedSlot={selectedSlot} onSelect={setChosenSlot} />
+      {!openSheet && change.error && (
+        <Notice tone="danger" message={getSubmitErrorMessage(change.error)} />
+      )}
       <Row gap="sm">
         <Button
           variant="outline"
@@ -57,11 +64,12 @@ export function RequestAnswerForm({ booking }: { booking: Booking }): ReactNode 
           booking={booking}
           slot={selectedSlot}
           form={confirmationForm}
+          change={change}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'decline' && (
-        <DeclineSheet booking={booking} form={declineForm} onClose={closeSheet} />
+        <DeclineSheet form={declineForm} change={change} onClose={closeSheet} />
       )}
     </>
   );

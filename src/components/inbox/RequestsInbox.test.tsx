@@ -4,6 +4,7 @@ import { createPage, sampleBooking, sampleCoupon, sampleStaff } from '../../../d
 import { completedBooking, confirmedBooking } from '../../../test/bookingSamples';
 import {
   adapters,
+  advanceTime,
   api,
   launchApp,
   pressButton,
@@ -11,6 +12,7 @@ import {
   setOnline,
   user,
 } from '../../../test/testApp';
+import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const getSentPatches = () => api.getRequests('PATCH /bookings/{id}').map(({ body }) => body);
 
@@ -79,6 +81,18 @@ test('a failed answer shows its error in the sheet', async () => {
   await pressButton('Confirm');
 
   await pressButton('Confirm booking');
+
+  expect(await screen.findByText(/^Couldn't send/)).toBeVisible();
+});
+
+test('an answer that times out after its sheet is closed still shows its error', async () => {
+  api.setFault({ kind: 'delay', delayMs: 2 * REQUEST_TIMEOUT_MS }, 'PATCH /bookings/{id}');
+  await openInbox();
+  await pressButton('Confirm');
+  await pressButton('Confirm booking');
+  await pressButton('Close');
+
+  await advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(await screen.findByText(/^Couldn't send/)).toBeVisible();
 });
