@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { advanceTime, pressButton, user } from './testApp';
+import { fillField } from './fillField';
+import { advanceTime, pressButton } from './testApp';
 
 /** Fills in the email step of the open sign-in screen. */
 export async function requestCode(email) {
-  await user.paste(await screen.findByLabelText('Email'), email);
+  await fillField('Email', email);
   await pressButton('Send code');
 }
 

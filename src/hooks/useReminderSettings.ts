@@ -1,6 +1,7 @@
 import { getSubmitErrorMessage } from '../services/apiError';
 import type { LeadDays } from '../services/generated';
 import { useUser } from '../stores/sessionStore';
+import { toggleItem } from '../utils/arrays';
 import { showErrorToast } from '../utils/toast';
 import { useUpdateAccount } from './useAccount';
 import { usePushRegistration } from './usePushRegistration';
@@ -9,7 +10,7 @@ interface ReminderSettings {
   isEnabled: boolean;
   selectedLeadDays: LeadDays[];
   setEnabled(isEnabled: boolean): void;
-  setLeadDaysSelected(leadDays: LeadDays, isSelected: boolean): void;
+  toggleLeadDays(leadDays: LeadDays): void;
 }
 
 /** A change shows at once and is saved in the background. If saving fails, it is undone and reported. */
@@ -34,9 +35,6 @@ export function useReminderSettings(): ReminderSettings {
       saveSettings(remindersEnabled, selectedLeadDays);
       if (remindersEnabled) void requestPush();
     },
-    setLeadDaysSelected(leadDays, isSelected) {
-      const otherLeadDays = selectedLeadDays.filter((value) => value !== leadDays);
-      saveSettings(isEnabled, isSelected ? [...otherLeadDays, leadDays] : otherLeadDays);
-    },
+    toggleLeadDays: (leadDays) => saveSettings(isEnabled, toggleItem(selectedLeadDays, leadDays)),
   };
 }

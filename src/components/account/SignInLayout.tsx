@@ -44,7 +44,9 @@ export function SignInLayout({ title, onBack, footer, children }: SignInLayoutPr
           onPress={onBack}
         />
       </View>
-      <StatusBanner />
+      <View style={styles.banner}>
+        <StatusBanner />
+      </View>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -73,6 +75,12 @@ export function SignInLayout({ title, onBack, footer, children }: SignInLayoutPr
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.brand },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  banner: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    borderRadius: radii.field,
+    overflow: 'hidden',
+  },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   brand: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   goldRule: { paddingTop: spacing.xs, borderRadius: radii.sheet, backgroundColor: colors.gold },

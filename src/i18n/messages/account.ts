@@ -81,7 +81,7 @@ export const account = defineMessages({
       heading: '削除すると元に戻せません',
       intro: '{{email}} のアカウントを削除すると、次のようになります。',
       vehicles: 'マイカーと車検のお知らせ',
-      vehiclesEffect: 'マイカーは削除され、お知らせも届かなくなります。',
+      vehiclesEffect: 'マイカーは削除され、お知らせも止まります。',
       bookings: '予約',
       bookingsEffect: 'すべて削除されます。来店前の予約は、お店にお知らせします。',
       reviews: '口コミ',

@@ -16,7 +16,7 @@ export const signIn = defineMessages({
   },
   ja: {
     emailTitle: 'ログイン・新規登録',
-    emailMessage: '6桁の確認コードをメールでお送りします。パスワードは不要です。',
+    emailMessage: '6桁の確認コードをメールでお送りします。\nパスワードは不要です。',
     email: 'メールアドレス',
     sendCode: '確認コードを送る',
     consent: '続けると、以下の内容に同意したものとみなします。',

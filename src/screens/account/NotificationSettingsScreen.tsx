@@ -55,7 +55,7 @@ export function NotificationSettingsScreen(): ReactNode {
               subtitle={t(`notifications.leadDaysHints.${leadDays}`)}
               isChecked={reminders.selectedLeadDays.includes(leadDays)}
               isDisabled={!isOnline || !reminders.isEnabled}
-              onChange={(isChecked) => reminders.setLeadDaysSelected(leadDays, isChecked)}
+              onChange={() => reminders.toggleLeadDays(leadDays)}
             />
           ))}
         </ListGroup>

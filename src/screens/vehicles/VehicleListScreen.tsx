@@ -8,10 +8,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SignInPrompt } from '../../components/SignInPrompt';
-import { SkeletonCards } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateMessage';
 import { ReminderSummaryRow } from '../../components/vehicles/ReminderSummaryRow';
 import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { VehicleListSkeleton } from '../../components/vehicles/VehicleListSkeleton';
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
 import { useUser } from '../../stores/sessionStore';
@@ -35,7 +35,7 @@ export function VehicleListScreen(): ReactNode {
     <Screen query={query} header={<Header title={t('vehicles.title')} action={addButton} />}>
       {user ? (
         <ScrollContent isRefreshable>
-          <QueryContent query={query} skeleton={<SkeletonCards count={2} imageSize={120} />}>
+          <QueryContent query={query} skeleton={<VehicleListSkeleton />}>
             {(vehicles) =>
               vehicles.length > 0 ? (
                 <>
