@@ -28,8 +28,8 @@ export function RecentWorkSection(): ReactNode {
     <HomeRail
       title={t('workRecords.recent')}
       query={recordsQuery}
-      cardWidth={224}
-      skeletonHeight={181}
+      cardWidth={232}
+      skeletonHeight={185}
       emptyMessage={t('workRecords.noneNearby')}
       renderItem={(record) => <WorkRecordTile record={record} />}
       onSeeAll={openUnfilteredSearch}
