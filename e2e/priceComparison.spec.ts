@@ -26,7 +26,8 @@ test('acceptance check 5: expired coupon', async ({ phone }) => {
   const staff = ApiClient.forTestLogin('staff');
   const { items } = await staff.get(`/shops/${staff.session.user.shopId}/coupons?state=ended`);
   const yesterday = addCalendarDays(toJapanDate(new Date()), -1);
-  const expiredCoupon = items.find(({ active, validTo }) => active && validTo === yesterday);
+  // The demo coupon's validTo is the day before the seed, and Japan's date can change during a run.
+  const expiredCoupon = items.find(({ active, validTo }) => active && validTo <= yesterday);
   // The list is virtualised, so the viewport must fit a whole page of results.
   await phone.page.setViewportSize({ width: 390, height: 2600 });
   await phone.launch('/search');
