@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { sampleShop, sampleStaff } from '../../../dev/stub/samples';
 import { fillField } from '../../../test/fillField';
@@ -58,7 +58,15 @@ test('a denied location offers the system settings', async () => {
 
 test('a tap on the map becomes the position', async () => {
   adapters.ShopMap = function FakeShopMap({ isInteractive, onPressMap }) {
-    return isInteractive && <Button title="Map surface" onPress={() => onPressMap(NEW_POSITION)} />;
+    return (
+      isInteractive && (
+        <Pressable
+          role="button"
+          aria-label="Map surface"
+          onPress={() => onPressMap(NEW_POSITION)}
+        />
+      )
+    );
   };
   await openEditor();
   await pressButton('Move pin');
