@@ -7,6 +7,12 @@ import type { BookingInput, CalendarDate, CouponState } from '../services/genera
 export type BookingRequestParams = Pick<BookingInput, 'shopId'> &
   Partial<Pick<BookingInput, 'service' | 'category' | 'couponId' | 'vehicleId' | 'note'>>;
 
+/** The screen that replaces the sign-in screen once the user is signed in. */
+export interface NextRoute {
+  name: keyof StackParamList;
+  params?: object;
+}
+
 export type ConsoleSegment = 'requests' | 'records' | 'coupons' | 'profile';
 
 export type TabParamList = {
@@ -22,7 +28,7 @@ export type StackParamList = {
   FirstLaunch: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AreaPicker: undefined;
-  ShopDetail: Pick<BookingRequestParams, 'shopId' | 'service' | 'category'>;
+  ShopDetail: BookingRequestParams;
   ShopLocation: { shopId: string };
   ShopReviews: { shopId: string };
   ShopWorkRecords: { shopId: string };
@@ -30,7 +36,9 @@ export type StackParamList = {
   CouponDetail: { couponId: string };
   Articles: undefined;
   ArticleReader: { articleId: string };
-  SignIn: { bookingRequest: BookingRequestParams } | undefined;
+  SignIn:
+    | { nextRoute?: NextRoute; bookingRequest?: BookingRequestParams; shouldAddVehicle?: boolean }
+    | undefined;
   LegalDocument: { document: 'terms' | 'privacy' | 'credits' };
   Notifications: undefined;
   NotificationSettings: undefined;
