@@ -13,7 +13,7 @@ export const account = defineMessages({
     languages: { system: 'Automatic', ja: '日本語', en: 'English' },
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
-    hiddenReviewers: 'Hidden reviewers',
+    hiddenReviewers: 'Hidden authors',
     about: 'About',
     version: 'Machipit {{version}}',
     signOut: 'Sign out',

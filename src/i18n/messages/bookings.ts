@@ -36,6 +36,7 @@ export const bookings = defineMessages({
       signInMessage: "Sign in to send booking requests and get each shop's answer here.",
     },
     request: {
+      slotAfterDueDate: 'This is after your inspection due date, {{date}}.',
       title: 'Book {{shop}}',
       defaultTitle: 'Booking request',
       vehicle: 'Vehicle',
@@ -180,6 +181,7 @@ export const bookings = defineMessages({
       signInMessage: 'ログインすると、予約リクエストの送信やお店からの回答の確認ができます。',
     },
     request: {
+      slotAfterDueDate: '車検満了日（{{date}}）を過ぎた日時です。',
       title: '{{shop}}を予約',
       defaultTitle: '予約リクエスト',
       vehicle: 'マイカー',

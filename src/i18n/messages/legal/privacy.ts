@@ -8,7 +8,7 @@ export const privacy = defineMessages({
     sections: {
       storedData: {
         heading: 'What we store, and why',
-        body: "To sign you in, pass on your bookings and remind you of inspections, we store your email, language, default area, settings, vehicles, bookings and notifications, and your name and phone if you give them. We also store your reviews, reports and hidden reviewers, and your phone's push token if you allow notifications.",
+        body: "To sign you in, pass on your bookings and remind you of inspections, we store your email, language, default area, settings, vehicles, bookings and notifications, and your name and phone if you give them. We also store your reviews, reports and hidden authors, and your phone's push token if you allow notifications.",
       },
       location: {
         heading: 'Your location',
