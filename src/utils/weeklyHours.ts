@@ -3,7 +3,7 @@ import { formatTimeOfDay } from './openingHours';
 
 export type TimeRange = Pick<OpeningHours, 'opens' | 'closes'>;
 
-const DEFAULT_TIME_RANGE: TimeRange = { opens: '09:00', closes: '18:00' };
+export const DEFAULT_TIME_RANGE: TimeRange = { opens: '09:00', closes: '18:00' };
 export const END_OF_DAY_HOUR = '24';
 
 function countDaysWithRange(weeklyHours: OpeningHours[], { opens, closes }: TimeRange): number {

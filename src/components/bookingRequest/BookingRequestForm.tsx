@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { MAX_NOTE_LENGTH, useBookingForm } from '../../hooks/useBookingForm';
+import { useBookingForm } from '../../hooks/useBookingForm';
 import { useCreateBooking } from '../../hooks/useBookingMutations';
 import { useLocale } from '../../hooks/useLocale';
 import type { BookingRequestParams } from '../../navigation/types';
 import { isRefusal } from '../../services/apiError';
 import type { Booking, Shop } from '../../services/generated';
+import { MAX_NOTE_LENGTH } from '../../utils/bookingForm';
 import { Button } from '../Button';
 import { FormScreen } from '../form/FormScreen';
 import { FormTextField } from '../form/FormTextField';

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { BookingForm } from '../../hooks/useBookingForm';
 import { useBookableCoupons } from '../../hooks/useCoupons';
 import { useLocale } from '../../hooks/useLocale';
 import type { Coupon } from '../../services/generated';
 import { flattenPages } from '../../services/queryClient';
+import type { BookingForm } from '../../utils/bookingForm';
 import { AppText } from '../AppText';
 import { CouponTicket } from '../coupons/CouponTicket';
 import { FieldError } from '../form/Field';
@@ -16,7 +16,7 @@ import { AddCouponButton, AttachedCoupon } from './CouponStrips';
 
 export function CouponField({ form, shopId }: { form: BookingForm; shopId: string }): ReactNode {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control: form.control, name: 'couponId' });
+  const { field, fieldState } = useController({ control: form.control, name: 'couponId', rules: { deps: 'preferredSlots' } });
   const { value: couponId, onChange } = field;
   const service = useWatch({ control: form.control, name: 'service' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);

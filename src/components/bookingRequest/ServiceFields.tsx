@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { BookingForm } from '../../hooks/useBookingForm';
 import { useLocale } from '../../hooks/useLocale';
 import type { Purpose, Shop, WorkCategory } from '../../services/generated';
+import type { BookingForm } from '../../utils/bookingForm';
 import { listRequestCategories } from '../../utils/bookingRules';
 import { FieldError } from '../form/Field';
 import { PickerField } from '../form/PickerField';
@@ -23,7 +23,7 @@ interface ServiceFieldsProps {
 
 export function ServiceFields({ form, shop, prefilledCategory }: ServiceFieldsProps): ReactNode {
   const { t } = useLocale();
-  const serviceController = useController({ control: form.control, name: 'service' });
+  const serviceController = useController({ control: form.control, name: 'service', rules: { deps: ['category', 'couponId', 'preferredSlots'] } });
   const categoryController = useController({ control: form.control, name: 'category' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const service = serviceController.field.value;
@@ -33,11 +33,10 @@ export function ServiceFields({ form, shop, prefilledCategory }: ServiceFieldsPr
 
   function selectService(nextService: Purpose): void {
     if (nextService === service) return;
-    serviceController.field.onChange(nextService);
     // Both belong to one service.
     form.setValue('category', null);
     form.setValue('couponId', null);
-    form.clearErrors(['category', 'couponId']);
+    serviceController.field.onChange(nextService);
   }
 
   return (

@@ -2,14 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { useNow } from '../../contexts/ClockContext';
-import type { BookingForm } from '../../hooks/useBookingForm';
 import { useCoupon } from '../../hooks/useCoupons';
 import { useLocale } from '../../hooks/useLocale';
-import {
-  findDuplicatedSlotIndex,
-  hasSlotPassed,
-  isCouponValidOnSlot,
-} from '../../utils/bookingSlots';
+import type { BookingForm } from '../../utils/bookingForm';
+import { findSlotProblem } from '../../utils/bookingSlots';
 import type { ShopSchedule } from '../../utils/openingHours';
 import { AppText } from '../AppText';
 import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
@@ -37,22 +33,21 @@ export function SlotFields({ form, schedule }: SlotFieldsProps): ReactNode {
   const [editedIndex, setEditedIndex] = useState<number>();
 
   /** Reports the problem of a chosen slot at once, without waiting for a submit. */
-  function describeSlotError(slot: string, index: number): string | undefined {
-    const submitError = formState.errors.preferredSlots?.[index]?.message;
-    if (!slot) return submitError;
-
-    const duplicatedIndex = findDuplicatedSlotIndex(slots, index);
-    if (duplicatedIndex !== -1) {
-      return t('bookings.request.slotDuplicate', { rank: formatRank(duplicatedIndex, t) });
+  function describeSlotError(index: number): string | undefined {
+    const problem = findSlotProblem(slots, index, now, coupon);
+    switch (problem?.kind) {
+      case 'duplicate':
+        return t('bookings.request.slotDuplicate', { rank: formatRank(problem.earlierIndex, t) });
+      case 'passed':
+        return t('bookings.request.slotPassed');
+      case 'outsideCoupon':
+        return t('bookings.request.firstSlotOutsideCoupon', {
+          from: formatDate(problem.coupon.validFrom, 'monthDay'),
+          to: formatDate(problem.coupon.validTo, 'monthDay'),
+        });
+      default:
+        return formState.errors.preferredSlots?.[index]?.message;
     }
-    if (hasSlotPassed(slot, now)) return t('bookings.request.slotPassed');
-    if (index === 0 && coupon && !isCouponValidOnSlot(coupon, slot)) {
-      return t('bookings.request.firstSlotOutsideCoupon', {
-        from: formatDate(coupon.validFrom, 'monthDay'),
-        to: formatDate(coupon.validTo, 'monthDay'),
-      });
-    }
-    return submitError;
   }
 
   /** Keeps the sheet open for the next empty choice, unless `slot` is a duplicate, whose error has to show. */
@@ -60,7 +55,7 @@ export function SlotFields({ form, schedule }: SlotFieldsProps): ReactNode {
     const nextSlots = slots.map((current, index) => (index === editedIndex ? slot : current));
     const emptyIndex = nextSlots.indexOf('');
     onChange(nextSlots);
-    // The server's verdict on the coupon depended on the first slot.
+    // The server's error for couponId depended on the first slot.
     if (editedIndex === 0) form.clearErrors('couponId');
     setEditedIndex(emptyIndex === -1 || slots.includes(slot) ? undefined : emptyIndex);
   }
@@ -76,7 +71,7 @@ export function SlotFields({ form, schedule }: SlotFieldsProps): ReactNode {
             prefix={formatRank(index, t)}
             value={slot && formatDate(slot, 'slot')}
             placeholder={t('bookings.request.slotPlaceholder')}
-            error={describeSlotError(slot, index)}
+            error={describeSlotError(index)}
             onPress={() => setEditedIndex(index)}
           />
           {index > 0 && <CouponValidityWarning coupon={coupon} slot={slot} />}

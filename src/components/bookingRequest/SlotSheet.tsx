@@ -2,8 +2,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
-import type { CalendarDate, CouponOffer } from '../../services/generated';
-import { listBookableDates, listBookableSlots, MAX_ADVANCE_DAYS } from '../../utils/bookingSlots';
+import type { CouponOffer } from '../../services/generated';
+import { listBookableDates, listBookableSlots, MAX_ADVANCE_DAYS, suggestSlotDate } from '../../utils/bookingSlots';
 import { addCalendarDays, toJapanDate } from '../../utils/japanTime';
 import type { ShopSchedule } from '../../utils/openingHours';
 import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
@@ -39,17 +39,9 @@ export function SlotSheet({
   const now = useNow();
   const today = toJapanDate(now);
   const bookableDates = useMemo(() => listBookableDates(schedule, now), [schedule, now]);
-  const [selectedDate, setSelectedDate] = useState(getInitialDate);
+  const chosenSlot = slots[editedIndex] || slots.find(Boolean);
+  const [selectedDate, setSelectedDate] = useState(chosenSlot ? toJapanDate(chosenSlot) : suggestSlotDate(bookableDates, today, coupon));
   const daySlots = listBookableSlots(schedule, selectedDate, now);
-
-  /** Starts at a chosen slot, or else on the first day after today on which the coupon can be used. */
-  function getInitialDate(): CalendarDate {
-    const chosenSlot = slots[editedIndex] || slots.find(Boolean);
-    if (chosenSlot) return toJapanDate(chosenSlot);
-    return (
-      bookableDates.find((date) => date > today && date >= (coupon?.validFrom ?? today)) ?? today
-    );
-  }
 
   return (
     <Sheet

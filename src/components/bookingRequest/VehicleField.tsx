@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { BookingForm } from '../../hooks/useBookingForm';
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Vehicle } from '../../services/generated';
 import { radii } from '../../theme';
+import type { BookingForm } from '../../utils/bookingForm';
 import { Button } from '../Button';
 import { FieldError } from '../form/Field';
 import { Column } from '../Layout';

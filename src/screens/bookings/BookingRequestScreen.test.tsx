@@ -1,25 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createPage,
-  sampleBooking,
-  sampleCoupon,
-  sampleOwner,
-  sampleShop,
-  sampleStaff,
-  sampleVehicle,
-} from '../../../dev/stub/samples';
-import {
-  adapters,
-  advanceTime,
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { createPage, sampleBooking, sampleCoupon, sampleOwner, sampleShop, sampleStaff, sampleVehicle } from '../../../dev/stub/samples';
+import { returnToForeground } from '../../../test/accountSteps';
+import { adapters, advanceTime, api, launchApp, openRoute, pressButton, pressRadio, setOnline, user } from '../../../test/testApp';
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const secondVehicle = {
@@ -38,18 +21,21 @@ function openForm(prefill = {}, account = sampleOwner) {
   return launchApp({ route: 'BookingRequest', params: { ...defaultPrefill, ...prefill }, account });
 }
 
+async function pressLabels(labels) {
+  for (const label of labels) await user.press(screen.getByLabelText(label));
+}
+
 /** Picks `times` on the day that the sheet preselects, Sunday, January 10. */
 async function chooseTimes(times = ['9:00', '10:00', '11:00']) {
   await pressButton(/^1st choice/);
-  for (const time of times) await user.press(screen.getByLabelText(time));
+  await pressLabels(times);
 }
 
 describe('sending', () => {
   test('a request carries the prefilled job and the chosen slots in Japan time', async () => {
     await openForm({ service: 'repair', category: 'scratch_dent' });
     await chooseTimes(['9:00', '18:30']);
-    await user.press(screen.getByLabelText('Sat, Jan 16'));
-    await user.press(screen.getByLabelText('15:00'));
+    await pressLabels(['Sat, Jan 16', '15:00']);
 
     await pressButton('Send request');
 
@@ -233,19 +219,59 @@ describe('slots', () => {
     await openForm({ couponId: sampleCoupon.id });
     await chooseTimes(['9:00', '10:00']);
 
-    await user.press(screen.getByLabelText('Mon, Jan 11'));
-    await user.press(screen.getByLabelText('9:00'));
+    await pressLabels(['Mon, Jan 11', '9:00']);
 
     expect(screen.getByText("The coupon isn't valid on this day.")).toBeVisible();
   });
 
-  test("a first slot outside the coupon's validity is an error", async () => {
-    api.setResponse('GET /coupons/{id}', { ...sampleCoupon, validTo: '2027-01-09' });
-    await openForm({ couponId: sampleCoupon.id });
+  test('a request with a duplicate slot is not sent', async () => {
+    await openForm();
+    await chooseTimes(['9:00', '10:00', '9:00']);
 
+    await pressButton('Send request');
+
+    expect(getSentRequests()).toEqual([]);
+  });
+
+  test('a request whose slot passed while the form was open is not sent', async () => {
+    await openForm();
     await chooseTimes();
+    jest.setSystemTime(new Date('2027-01-10T00:00:00Z'));
+    await returnToForeground();
 
-    expect(screen.getByText(/^The coupon is valid Jan 4 – Jan 9\./)).toBeVisible();
+    await pressButton('Send request');
+
+    expect(getSentRequests()).toEqual([]);
+  });
+});
+
+describe("a first slot outside the coupon's validity", () => {
+  beforeEach(async () => {
+    api.setResponse('GET /coupons/{id}', { ...sampleCoupon, validTo: '2027-01-10' });
+    await openForm({ couponId: sampleCoupon.id });
+    await pressButton(/^1st choice/);
+    await pressLabels(['Mon, Jan 11', '9:00', '10:00', '11:00']);
+  });
+
+  test('shows its error before a submit', () => {
+    expect(screen.getByText(/^The coupon is valid Jan 4 – Jan 10\./)).toBeVisible();
+  });
+
+  test('is not sent', async () => {
+    await pressButton('Send request');
+
+    expect(getSentRequests()).toEqual([]);
+  });
+
+  test.each([
+    ['removing the coupon', () => pressButton('Remove the coupon')],
+    ['changing the service', () => pressRadio('Repair')],
+  ])('is no longer an error after %s', async (_, detachCoupon) => {
+    await pressButton('Send request');
+
+    await detachCoupon();
+
+    await waitFor(() => expect(screen.queryByText(/^The coupon is valid|Check the highlighted fields/)).toBeNull());
   });
 });
 
