@@ -1,20 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { isRefusal } from '../services/apiError';
-import {
-  type AccountPatch,
-  deleteAccount,
-  deleteSession,
-  getAccount,
-  updateAccount,
-  type User,
-} from '../services/generated';
+import { type AccountPatch, deleteAccount, deleteSession, getAccount, updateAccount, type User } from '../services/generated';
+import { ignoreRefusal } from '../services/ignoreRefusal';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
 import { endSession, updateSessionUser } from '../services/session';
 import { useAccountQueryKey } from './useAccountQueryKey';
@@ -50,9 +38,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   const { tokenStorage } = useAdapters();
   return useMutation({
     mutationFn: () =>
-      deleteSession().catch((error) => {
-        if (!isRefusal(error, 'unauthenticated')) throw error;
-      }),
+      ignoreRefusal(deleteSession(), 'unauthenticated'),
     onSuccess: () => endSession(tokenStorage),
   });
 }

@@ -1,30 +1,8 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import {
-  type Coupon,
-  type CouponInput,
-  type CouponList,
-  type CouponState,
-  createCoupon,
-  createWorkRecord,
-  deleteWorkRecord,
-  getCoupon,
-  listShopCoupons,
-  type Shop,
-  type ShopInput,
-  updateCoupon,
-  updateShop,
-  updateWorkRecord,
-  type WorkRecord,
-  type WorkRecordInput,
-} from '../services/generated';
+import { type Coupon, type CouponInput, type CouponList, type CouponState, createCoupon, createWorkRecord, deleteWorkRecord, getCoupon, listShopCoupons, type Shop, type ShopInput, updateCoupon, updateShop, updateWorkRecord, type WorkRecord, type WorkRecordInput } from '../services/generated';
 import { zCouponInput } from '../services/generated/zod.gen';
+import { ignoreRefusal } from '../services/ignoreRefusal';
 import { cursorPagination, queryClient } from '../services/queryClient';
 import { useAccountQueryKey } from './useAccountQueryKey';
 
@@ -32,7 +10,10 @@ import { useAccountQueryKey } from './useAccountQueryKey';
 function useShopMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> {
-  return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
+  return useMutation({
+ mutationFn,
+ // A request that timed out may still have been applied.
+ onSettled: () => void queryClient.invalidateQueries() });
 }
 
 export function useShopCoupons(
@@ -62,7 +43,7 @@ export function useSaveWorkRecord(
 }
 
 export function useDeleteWorkRecord(id: string): UseMutationResult<unknown, Error, void> {
-  return useShopMutation(() => deleteWorkRecord({ path: { id } }));
+  return useShopMutation(() => ignoreRefusal(deleteWorkRecord({ path: { id } }), 'not_found'));
 }
 
 /** Creates a coupon when `id` is undefined. */

@@ -1,20 +1,8 @@
-import {
-  skipToken,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { isRefusal } from '../services/apiError';
-import {
-  deleteVehicle,
-  listVehicles,
-  saveVehicle,
-  type Vehicle,
-  type VehicleInput,
-} from '../services/generated';
-import { queryClient } from '../services/queryClient';
+import { deleteVehicle, listVehicles, saveVehicle, type Vehicle, type VehicleInput } from '../services/generated';
+import { ignoreRefusal } from '../services/ignoreRefusal';
+import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
 import { useUser } from '../stores/sessionStore';
 import { useAccountQueryKey } from './useAccountQueryKey';
 
@@ -29,7 +17,7 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
   });
 }
 
-/** Returns a function that replaces or removes one cached vehicle, then refetches the list. */
+/** Returns a function that replaces or removes one cached vehicle. */
 function useVehicleListUpdate(): (vehicleId: string, replacement?: Vehicle) => void {
   const queryKey = useAccountQueryKey('vehicles');
 
@@ -40,8 +28,12 @@ function useVehicleListUpdate(): (vehicleId: string, replacement?: Vehicle) => v
         .concat(replacement ?? [])
         .sort((first, second) => first.inspectionDue.localeCompare(second.inspectionDue)),
     );
-    void queryClient.invalidateQueries({ queryKey });
-  };
+    };
+}
+
+/** Runs after a failure too, because a request that timed out may still have been applied. */
+function invalidateVehicles(): void {
+  void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, 'vehicles'] });
 }
 
 export function useSaveVehicle(vehicleId: string): UseMutationResult<Vehicle, Error, VehicleInput> {
@@ -50,6 +42,7 @@ export function useSaveVehicle(vehicleId: string): UseMutationResult<Vehicle, Er
   return useMutation({
     mutationFn: (body) => saveVehicle({ path: { id: vehicleId }, body }),
     onSuccess: (vehicle) => updateList(vehicle.id, vehicle),
+    onSettled: invalidateVehicles,
   });
 }
 
@@ -58,10 +51,8 @@ export function useDeleteVehicle(vehicleId: string): UseMutationResult<void, Err
 
   return useMutation({
     mutationFn: () =>
-      deleteVehicle({ path: { id: vehicleId } }).catch((error) => {
-        // Another phone, or an attempt that timed out, has already deleted it.
-        if (!isRefusal(error, 'not_found')) throw error;
-      }),
+      ignoreRefusal(deleteVehicle({ path: { id: vehicleId } }), 'not_found'),
     onSuccess: () => updateList(vehicleId),
+    onSettled: invalidateVehicles,
   });
 }

@@ -2,18 +2,10 @@ import { addYears } from 'date-fns/addYears';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type {
-  Booking,
-  BookingStatus,
-  CalendarDate,
-  Purpose,
-  Shop,
-  Vehicle,
-  WorkCategory,
-} from '../services/generated';
+import type { Booking, BookingStatus, CalendarDate, Purpose, Shop, Vehicle, WorkCategory } from '../services/generated';
 import { hasSlotPassed } from './bookingSlots';
 import { countDaysBetween, toJapanDate } from './japanTime';
-import { PART_CATEGORIES, REPAIR_TYPES } from './workTypes';
+import { getCategoryPurpose, PART_CATEGORIES, REPAIR_TYPES } from './workTypes';
 
 /** `expired` is a `requested` booking whose preferred slots have all passed. */
 export type BookingStage = BookingStatus | 'expired';
@@ -45,6 +37,11 @@ export function listRequestCategories(
   return (service === 'repair' ? REPAIR_TYPES : PART_CATEGORIES).filter((category) =>
     offeredCategories.includes(category),
   );
+}
+
+/** Returns the job to request for `category`. `other` can be a part or a repair, so it names none. */
+export function toBookingJob(category: WorkCategory): { service?: Purpose; category?: WorkCategory } {
+  return category === 'other' ? {} : { service: getCategoryPurpose(category), category };
 }
 
 /** Ignores the 24-hour limit: the server applies it, and the app shows the refusal. */

@@ -1,20 +1,10 @@
-import {
-  type NavigationProp,
-  type RouteProp,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
-import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
+import { type NavigationProp, type RouteProp, useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import type { TabParamList } from '../../navigation/types';
-import {
-  type JobFilter,
-  type SearchState,
-  updateSearch,
-  useSearchStore,
-} from '../../stores/searchStore';
+import { type JobFilter, type SearchState, updateSearch, useSearchStore } from '../../stores/searchStore';
 import { findJob, suggestJobs } from '../../utils/jobKeywords';
 import { SearchField } from '../form/SearchField';
 import { Column } from '../Layout';
@@ -51,6 +41,9 @@ export function ShopKeywordField(): ReactNode {
     const timer = setTimeout(() => applySearch({ shopKeyword: draft }), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [draft, hasSuggestions]);
+
+  // Another screen can start a new search, which an unsubmitted draft would cover.
+  useFocusEffect(useCallback(() => () => setDraft(undefined), []));
 
   return (
     <Column>

@@ -11,6 +11,7 @@ import { spacing } from '../../theme';
 import { FloatingButton } from '../FloatingButton';
 import { Column, Row } from '../Layout';
 import { LoadFailure } from '../LoadFailure';
+import { OtherJobNote } from './OtherJobNote';
 import { ShopCard } from './ShopCard';
 
 interface ShopResultsMapProps {
@@ -22,7 +23,7 @@ export function ShopResultsMap({ query, onShowList }: ShopResultsMapProps): Reac
   const { t } = useLocale();
   const { ShopMap } = useAdapters();
   const { origin } = useSearchArea();
-  const radiusKm = useSearchStore((state) => state.radiusKm);
+  const { radiusKm, shopJob } = useSearchStore();
   const shops = flattenPages(query.data);
   const [selectedShopId, setSelectedShopId] = useState(shops[0]?.id);
   const selectedShop = shops.find((shop) => shop.id === selectedShopId);
@@ -43,7 +44,8 @@ export function ShopResultsMap({ query, onShowList }: ShopResultsMapProps): Reac
         {query.isFetchNextPageError && (
           <LoadFailure isInline error={query.error} onRetry={query.fetchNextPage} />
         )}
-        {selectedShop && <ShopCard shop={selectedShop} />}
+        <OtherJobNote job={shopJob} />
+{selectedShop && <ShopCard shop={selectedShop} />}
         <Row gap="sm" style={styles.buttons}>
           <FloatingButton icon="list" label={t('shops.list')} onPress={onShowList} />
           {query.hasNextPage && (

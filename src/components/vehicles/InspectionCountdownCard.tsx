@@ -60,6 +60,7 @@ function CountdownCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <Chip kind="button" isSelected label={t('vehicles.findShop')} onPress={openShopSearch} />
       </Row>
       <InspectionProgressBar progress={progress} />
+{phase === 'beforeWindow' && (<AppText variant="caption" color="textMuted">{t('vehicles.advice.beforeWindow', { date: formatDate(vehicle.inspectionWindowStart, 'fullDate') })}</AppText>)}
     </Card>
   );
 }

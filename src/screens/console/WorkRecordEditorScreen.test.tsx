@@ -1,22 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createPage,
-  sampleBooking,
-  sampleStaff,
-  sampleWorkRecord,
-} from '../../../dev/stub/samples';
+import { createPage, sampleBooking, sampleStaff, sampleWorkRecord } from '../../../dev/stub/samples';
 import { fillField } from '../../../test/fillField';
-import {
-  adapters,
-  advanceTime,
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  setOnline,
-} from '../../../test/testApp';
+import { adapters, advanceTime, api, launchApp, openRoute, pressButton, pressRadio, setOnline } from '../../../test/testApp';
 
 const openEditor = (params) =>
   launchApp({ route: 'WorkRecordEditor', params, account: sampleStaff });
@@ -123,6 +109,19 @@ test('Home shows a saved change', async () => {
   expect(await screen.findByText('Bumper repainted')).toBeVisible();
 });
 
+test('Home shows a save that the server applied although its response failed', async () => {
+  api.setFault({ kind: 'fail' }, 'PUT /workrecords/{id}');
+  await openSampleRecord();
+  await fillField('Title', 'Bumper repainted');
+  api.setResponse('GET /workrecords', createPage([{ ...sampleWorkRecord, title: 'Bumper repainted' }]));
+
+  await pressButton('Save changes');
+  await screen.findByText(/Couldn't send/);
+  await pressButton('Back');
+
+  expect(await screen.findByText('Bumper repainted')).toBeVisible();
+});
+
 test('a failed save keeps the input', async () => {
   api.setFault({ kind: 'fail' }, 'PUT /workrecords/{id}');
   await openSampleRecord();
@@ -178,6 +177,15 @@ test('a deleted record leaves the list', async () => {
 
   expect(await screen.findByText('Show the work you do')).toBeVisible();
   expect(api.getRequests('DELETE /workrecords/{id}')).toHaveLength(1);
+});
+
+test('deleting a record that a colleague has already deleted succeeds', async () => {
+  api.setFault({ kind: 'refuse', problem: { status: 404, code: 'not_found' } }, 'DELETE /workrecords/{id}');
+  await openSampleRecord();
+
+  await pressButton('Delete record');
+
+  expect(await screen.findByText('Shop console')).toBeVisible();
 });
 
 test('deleting an edited record asks only once', async () => {

@@ -1,17 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPage, sampleShop } from '../../../dev/stub/samples';
-import {
-  advanceTime,
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  restartApp,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { advanceTime, api, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
 import * as openingHours from '../../utils/openingHours';
 
 const getLastQuery = () => api.getRequests('GET /shops').at(-1).query;
@@ -87,6 +77,24 @@ test('the repair type Other tells the user to phone', async () => {
   expect(
     await screen.findByText('For repairs not on this list, phone the shop directly.'),
   ).toBeVisible();
+});
+
+test('the map also shows the note for Other', async () => {
+  await launchApp({ route: 'Search', search: { shopJob: { purpose: 'repair', repairType: 'other' } } });
+
+  await pressButton('Map');
+
+  expect(screen.getByText(/phone the shop directly/)).toBeVisible();
+});
+
+test('a search from Home replaces an unsubmitted job word', async () => {
+  await launchApp({ route: 'Search' });
+  fireEvent.changeText(getKeywordField(), 'oil');
+  await openRoute('Home');
+
+  await pressButton('Inspection');
+
+  expect(getKeywordField()).toHaveDisplayValue('');
 });
 
 test('an empty search offers a wider radius', async () => {

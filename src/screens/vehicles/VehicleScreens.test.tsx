@@ -1,17 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, sampleOwner, sampleVehicle } from '../../../dev/stub/samples';
-import {
-  adapters,
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  restartApp,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { adapters, api, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
 
 const openVehicles = () => launchApp({ route: 'Vehicles', account: sampleOwner });
 const listSaveRequests = () => api.getRequests('PUT /vehicles/{id}');
@@ -44,6 +34,15 @@ describe('on Home', () => {
     await waitFor(() =>
       expect(api.getRequests('GET /shops').at(-1)?.query.purpose).toBe('inspection'),
     );
+  });
+
+  test('the countdown names the first day of a window that has not opened', async () => {
+    const vehicle = { ...sampleVehicle, inspectionDue: '2027-04-30', inspectionWindowStart: '2027-02-28' };
+    api.setResponse('GET /vehicles', createPage([vehicle]));
+
+    await launchApp({ account: sampleOwner });
+
+    expect(await screen.findByText(/Inspect from Feb 28, 2027/)).toBeVisible();
   });
 
   test('an owner with no vehicle is invited to add one', async () => {

@@ -19,7 +19,7 @@ import { useWorkRecord } from '../../hooks/useWorkRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import type { WorkRecord } from '../../services/generated';
 import { spacing } from '../../theme';
-import { getCategoryPurpose } from '../../utils/workTypes';
+import { toBookingJob } from '../../utils/bookingRules';
 
 const PHOTO_HEIGHT = 208;
 
@@ -36,7 +36,7 @@ export function WorkRecordDetailScreen({ route }: StackScreenProps<'WorkRecordDe
           footer={
             <BookOrCallButton
               shop={record.shop}
-              prefill={{ service: getCategoryPurpose(record.category), category: record.category }}
+              prefill={toBookingJob(record.category)}
               bookLabel={t('workRecords.bookSimilar')}
             />
           }

@@ -2,16 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { cannedResponses } from '../../../dev/stub/cannedResponses';
 import { createPage, sampleOwner, sampleShop, sampleWorkRecord } from '../../../dev/stub/samples';
-import {
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  restartApp,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { api, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const TYPICAL_RANGE = '¥18,000 – ¥34,000';
@@ -215,6 +206,12 @@ describe('the detail', () => {
       name: 'BookingRequest',
       params: { shopId: sampleShop.id, service: 'repair', category: 'scratch_dent' },
     });
+  });
+
+  test('of the category Other can be booked at a shop that only fits parts', async () => {
+    await openDetail({ category: 'other', shop: { ...sampleShop, purposes: ['parts_install'] } });
+
+    expect(await screen.findByRole('button', { name: 'Book similar work' })).toBeVisible();
   });
 
   test('opens offline from a cached list', async () => {
