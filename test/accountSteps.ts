@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { fillField } from './fillField';
-import { advanceTime, pressButton } from './testApp';
+import { advanceTime, fillField, pressButton } from './testApp';
 
 /** Fills in the email step of the open sign-in screen. */
 export async function requestCode(email) {

@@ -93,3 +93,8 @@ export async function pressButton(name) {
 export async function pressRadio(name) {
   await user.press(await screen.findByRole('radio', { name }));
 }
+
+/** Replaces the text of the field named `label`. */
+export async function fillField(label, text) {
+  await user.paste(await screen.findByLabelText(label), text);
+}

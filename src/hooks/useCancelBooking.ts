@@ -1,5 +1,5 @@
 import type { Booking } from '../services/generated';
-import { type BookingChange, useBookingChange } from './useBookingMutations';
+import { type BookingChange, useBookingChange } from './useBookingChange';
 import { useLocale } from './useLocale';
 
 interface Cancellation extends Omit<BookingChange, 'applyChange'> {

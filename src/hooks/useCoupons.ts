@@ -1,12 +1,11 @@
 import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useNow } from '../contexts/ClockContext';
 import { type CalendarDate, type Coupon, type CouponList, getCoupon, searchCoupons, type SearchCouponsData } from '../services/generated';
 import { cursorPagination, findCachedListItem, queryClient } from '../services/queryClient';
 import { getCouponState } from '../utils/couponValidity';
-import { MAX_RADIUS_KM } from '../utils/distance';
-import { toJapanDate } from '../utils/japanTime';
+import { MAX_RADIUS_KM } from '../utils/searchRadius';
 import { useSearchArea } from './useSearchArea';
+import { useToday } from './useToday';
 
 /** The stored cache is bounded per kind, so searches never evict Home's list. */
 const LIST_KINDS = ['couponSearch', 'homeCoupons', 'bookableCoupons'] as const;
@@ -15,7 +14,7 @@ type CouponFilters = SearchCouponsData['query'];
 type CouponListQuery = UseInfiniteQueryResult<InfiniteData<CouponList>>;
 
 function useCouponList(kind: (typeof LIST_KINDS)[number], filters: CouponFilters): CouponListQuery {
-  const today = toJapanDate(useNow());
+  const today = useToday();
 
   return useInfiniteQuery({
     queryKey: [kind, filters],

@@ -1,19 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getSubmitErrorMessage } from '../services/apiError';
-import {
-  type HiddenAuthor,
-  hideAuthor,
-  listHiddenAuthors,
-  unhideAuthor,
-} from '../services/generated';
+import { type HiddenAuthor, hideAuthor, listHiddenAuthors, unhideAuthor } from '../services/generated';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
-import { showErrorToast, showSuccessToast } from '../utils/toast';
+import { showSubmitErrorToast, showSuccessToast } from '../utils/toast';
 import { useAccountQueryKey } from './useAccountQueryKey';
 import { useLocale } from './useLocale';
 
@@ -39,6 +28,6 @@ export function useAuthorVisibilityChange(
         void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, kind] });
       }
     },
-    onError: (error) => showErrorToast(getSubmitErrorMessage(error)),
+    onError: showSubmitErrorToast,
   });
 }

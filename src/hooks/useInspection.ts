@@ -1,8 +1,7 @@
-import { useNow } from '../contexts/ClockContext';
 import type { Vehicle } from '../services/generated';
 import { getInspectionStatus, type InspectionStatus } from '../utils/inspectionStatus';
-import { toJapanDate } from '../utils/japanTime';
 import { useOpenSearch } from './useOpenSearch';
+import { useToday } from './useToday';
 
 interface Inspection extends InspectionStatus {
   openShopSearch(): void;
@@ -13,7 +12,7 @@ export function useInspection(vehicle: Vehicle): Inspection {
   const openSearch = useOpenSearch();
 
   return {
-    ...getInspectionStatus(vehicle, toJapanDate(useNow())),
+    ...getInspectionStatus(vehicle, useToday()),
     openShopSearch: () => openSearch({ segment: 'shops', shopJob: { purpose: 'inspection' } }),
   };
 }

@@ -1,25 +1,6 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  skipToken,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { navigationRef } from '../navigation/navigationRef';
-import {
-  listNotifications,
-  listReminders,
-  markNotificationsRead,
-  type NotificationList,
-  type NotificationSelection,
-  type PushData,
-  type Reminder,
-} from '../services/generated';
+import { listNotifications, markNotificationsRead, type NotificationList, type NotificationSelection } from '../services/generated';
 import { ACCOUNT_SCOPE, cursorPagination, queryClient } from '../services/queryClient';
 import { useUser } from '../stores/sessionStore';
 import { useAccountQueryKey } from './useAccountQueryKey';
@@ -52,26 +33,3 @@ export function useMarkNotificationsRead(): UseMutationResult<void, Error, Notif
   });
 }
 
-/** Returns a function that marks a notification as read and shows its subject, or else the inbox. */
-export function useOpenNotification(): (notification: PushData) => void {
-  const { mutate: markRead } = useMarkNotificationsRead();
-
-  return ({ id, kind, bookingId }) => {
-    markRead({ id });
-    if (bookingId) navigationRef.navigate('BookingDetail', { bookingId });
-    else navigationRef.navigate(kind === 'inspection_reminder' ? 'MyVehicles' : 'Notifications');
-  };
-}
-
-/** Lists the unsent reminders, earliest first, and follows the user's reminder settings. */
-export function useUpcomingReminders(): UseQueryResult<Reminder[]> {
-  const user = useUser();
-
-  return useQuery({
-    queryKey: useAccountQueryKey('reminders', user?.remindersEnabled, user?.reminderLeadDays),
-    queryFn: async ({ signal }) =>
-      (await listReminders({ signal })).items.filter(({ sent }) => !sent),
-    placeholderData: keepPreviousData,
-    staleTime: 0,
-  });
-}

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import type { PushMessage } from '../adapters/types';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
-import { useOpenNotification } from './useNotifications';
+import { useOpenNotification } from './useOpenNotification';
 
 const TOAST_DURATION_MS = 8000;
 

@@ -1,8 +1,7 @@
-import { getSubmitErrorMessage } from '../services/apiError';
 import type { LeadDays } from '../services/generated';
 import { useUser } from '../stores/sessionStore';
 import { toggleItem } from '../utils/arrays';
-import { showErrorToast } from '../utils/toast';
+import { showSubmitErrorToast } from '../utils/toast';
 import { useUpdateAccount } from './useAccount';
 import { usePushRegistration } from './usePushRegistration';
 
@@ -25,7 +24,7 @@ export function useReminderSettings(): ReminderSettings {
   function saveSettings(remindersEnabled: boolean, reminderLeadDays: LeadDays[]): void {
     accountUpdate
       .mutateAsync({ remindersEnabled, reminderLeadDays })
-      .catch((error) => showErrorToast(getSubmitErrorMessage(error)));
+      .catch(showSubmitErrorToast);
   }
 
   return {

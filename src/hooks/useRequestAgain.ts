@@ -1,6 +1,7 @@
 import { useNow } from '../contexts/ClockContext';
 import type { Booking } from '../services/generated';
 import { getBookingStage } from '../utils/bookingRules';
+import { getCouponState } from '../utils/couponValidity';
 import { toJapanDate } from '../utils/japanTime';
 import { useStartBooking } from './useStartBooking';
 
@@ -18,6 +19,7 @@ export function useRequestAgain(booking: Booking): (() => void) | undefined {
   const job = { shopId, service, category, vehicleId };
   // A completed visit has used its coupon and dealt with its note.
   if (stage === 'completed') return () => startBooking(job);
-  const couponId = coupon && coupon.validTo >= toJapanDate(now) ? booking.couponId : undefined;
+  const canReuseCoupon = coupon && getCouponState(coupon, toJapanDate(now)) !== 'ended';
+const couponId = canReuseCoupon ? booking.couponId : undefined;
   return () => startBooking({ ...job, couponId, note: booking.note });
 }

@@ -1,5 +1,5 @@
 import { useSettingsStore } from '../stores/settingsStore';
-import { calculateDistanceKm, formatDistance, type Position } from '../utils/distance';
+import { calculateDistanceKm, formatDistanceKm, type Position } from '../utils/distance';
 import { useLocale } from './useLocale';
 
 interface SearchArea {
@@ -26,6 +26,6 @@ export function useSearchArea(): SearchArea {
     origin,
     shortName: city,
     fullName: devicePosition ? t('area.near', { city }) : t('area.fullName', { city, prefecture }),
-    formatDistanceTo: (position) => formatDistance(calculateDistanceKm(origin, position)),
+    formatDistanceTo: (position) => formatDistanceKm(calculateDistanceKm(origin, position)),
   };
 }

@@ -1,24 +1,9 @@
-import {
-  type InfiniteData,
-  skipToken,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  getPriceStatistics,
-  getWorkRecord,
-  type PriceStatistics,
-  searchWorkRecords,
-  type SearchWorkRecordsData,
-  type WorkRecord,
-  type WorkRecordList,
-} from '../services/generated';
+import { getPriceStatistics, getWorkRecord, type PriceStatistics, searchWorkRecords, type SearchWorkRecordsData, type WorkRecord, type WorkRecordList } from '../services/generated';
 import { cursorPagination, findCachedListItem, queryClient } from '../services/queryClient';
 import { useSearchStore } from '../stores/searchStore';
-import { MAX_RADIUS_KM } from '../utils/distance';
+import { MAX_RADIUS_KM } from '../utils/searchRadius';
 import { useSearchArea } from './useSearchArea';
 
 /** The stored cache is bounded per kind, so searches never evict Home's list. */

@@ -7,7 +7,7 @@ import { zBookingInput } from '../services/generated/zod.gen';
 import { listRequestCategories } from './bookingRules';
 import { findSlotProblem } from './bookingSlots';
 import { phoneSchema } from './phone';
-import { PURPOSES } from './workTypes';
+import { ALL_PURPOSES } from './workTypes';
 
 const { shape } = zBookingInput;
 const slotSchema = z.string().min(1, { error: () => i18n.t('bookings.request.slotRequired') });
@@ -15,7 +15,7 @@ const slotSchema = z.string().min(1, { error: () => i18n.t('bookings.request.slo
 // A cleared choice is null, because react-hook-form reads undefined as "use the default value".
 const fieldsSchema = zBookingInput.extend({
   vehicleId: z.string().min(1, { error: () => i18n.t('bookings.request.vehicleRequired') }),
-  service: z.enum(PURPOSES, { error: () => i18n.t('bookings.request.serviceRequired') }),
+  service: z.enum(ALL_PURPOSES, { error: () => i18n.t('bookings.request.serviceRequired') }),
   category: shape.category.nullable().transform((category) => category ?? undefined),
   couponId: shape.couponId.nullable().transform((couponId) => couponId ?? undefined),
   preferredSlots: z.tuple([slotSchema, slotSchema, slotSchema]),

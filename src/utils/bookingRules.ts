@@ -1,18 +1,11 @@
-import { addYears } from 'date-fns/addYears';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
-import type { Booking, BookingStatus, CalendarDate, Purpose, Shop, Vehicle, WorkCategory } from '../services/generated';
+import type { Booking, BookingStatus, Purpose, Shop, WorkCategory } from '../services/generated';
 import { hasSlotPassed } from './bookingSlots';
-import { countDaysBetween, toJapanDate } from './japanTime';
-import { getCategoryPurpose, PART_CATEGORIES, REPAIR_TYPES } from './workTypes';
+import { ALL_PART_CATEGORIES, ALL_REPAIR_TYPES, getCategoryPurpose } from './workTypes';
 
 /** `expired` is a `requested` booking whose preferred slots have all passed. */
 export type BookingStage = BookingStatus | 'expired';
 
-const INSPECTION_INTERVAL_YEARS = 2;
-/** An inspection is valid for at least a year, so a due date this long after the visit is the new one. */
-const MIN_RENEWED_VALIDITY_DAYS = 360;
 
 export function getBookingStage(booking: Booking, now: Date): BookingStage {
   const hasExpired =
@@ -34,7 +27,7 @@ export function listRequestCategories(
     'other',
     prefilledCategory,
   ];
-  return (service === 'repair' ? REPAIR_TYPES : PART_CATEGORIES).filter((category) =>
+  return (service === 'repair' ? ALL_REPAIR_TYPES : ALL_PART_CATEGORIES).filter((category) =>
     offeredCategories.includes(category),
   );
 }
@@ -57,19 +50,3 @@ export function canReviewBooking({ status, reviewRating }: Booking): boolean {
   return status === 'completed' && reviewRating === undefined;
 }
 
-/**
- * Returns the due date that follows a completed inspection, or undefined once `vehicle` has it.
- * The two years run from the old due date for a visit inside the inspection window, and otherwise from the visit.
- */
-export function suggestNextInspectionDue(
-  { status, service, confirmedSlot }: Booking,
-  { inspectionDue, inspectionWindowStart }: Vehicle,
-): CalendarDate | undefined {
-  if (status !== 'completed' || service !== 'inspection' || !confirmedSlot) return undefined;
-  const visitDate = toJapanDate(confirmedSlot);
-  if (countDaysBetween(visitDate, inspectionDue) >= MIN_RENEWED_VALIDITY_DAYS) return undefined;
-
-  const isInWindow = inspectionWindowStart <= visitDate && visitDate <= inspectionDue;
-  const startDate = parseISO(isInWindow ? inspectionDue : visitDate);
-  return formatISO(addYears(startDate, INSPECTION_INTERVAL_YEARS), { representation: 'date' });
-}

@@ -1,6 +1,6 @@
 import { SAMPLE_TIME, sampleBooking } from '../../dev/stub/samples';
 import { completedBooking, confirmedBooking, expiredBooking } from '../../test/bookingSamples';
-import { listTimelineSteps } from './bookingTimeline';
+import { listBookingSteps } from './bookingTimeline';
 
 test.each([
   ['a request', sampleBooking, ['requested', 'awaitingAnswer', 'awaitingVisit']],
@@ -14,7 +14,7 @@ test.each([
   ],
   ['a completed booking', completedBooking, ['requested', 'confirmed', 'completed']],
 ])('the timeline of %s lists its past and coming steps', (_, booking, expectedKinds) => {
-  const steps = listTimelineSteps(booking, new Date(SAMPLE_TIME));
+  const steps = listBookingSteps(booking, new Date(SAMPLE_TIME));
 
   expect(steps.map(({ kind }) => kind)).toEqual(expectedKinds);
 });

@@ -1,17 +1,17 @@
 import type { Booking } from '../services/generated';
 import { type BookingStage, getBookingStage } from './bookingRules';
 
-export type TimelineStepKind = BookingStage | 'awaitingAnswer' | 'awaitingVisit';
+export type BookingStepKind = BookingStage | 'awaitingAnswer' | 'awaitingVisit';
 
-export interface TimelineStep {
-  kind: TimelineStepKind;
+export interface BookingStep {
+  kind: BookingStepKind;
   /** Absent for a step that no party has taken. */
   occurredAt?: string;
 }
 
 /** Returns what has happened to `booking`, followed by the steps that are still to come. */
-export function listTimelineSteps(booking: Booking, now: Date): TimelineStep[] {
-  const steps: TimelineStep[] = [{ kind: 'requested', occurredAt: booking.createdAt }];
+export function listBookingSteps(booking: Booking, now: Date): BookingStep[] {
+  const steps: BookingStep[] = [{ kind: 'requested', occurredAt: booking.createdAt }];
   if (booking.confirmedSlot) steps.push({ kind: 'confirmed', occurredAt: booking.confirmedAt });
 
   const stage = getBookingStage(booking, now);

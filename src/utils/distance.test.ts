@@ -1,4 +1,4 @@
-import { calculateDistanceKm, formatDistance, getWiderRadiusKm } from './distance';
+import { calculateDistanceKm, formatDistanceKm } from './distance';
 
 test('Tokyo Station is 403 km from Osaka Station', () => {
   expect(
@@ -11,14 +11,6 @@ test.each([
   [9.97, '10 km'],
   [23.6, '24 km'],
 ])('%d km is shown as %s', (distanceKm, expected) => {
-  expect(formatDistance(distanceKm)).toBe(expected);
+  expect(formatDistanceKm(distanceKm)).toBe(expected);
 });
 
-test.each([
-  [1, 10],
-  [10, 25],
-  [30, 50],
-  [50, undefined],
-])('after an empty search within %d km, %s km is offered', (radiusKm, expected) => {
-  expect(getWiderRadiusKm(radiusKm)).toBe(expected);
-});

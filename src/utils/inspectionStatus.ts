@@ -4,7 +4,7 @@ import type { CalendarDate, Vehicle } from '../services/generated';
 import { getCalendarYear } from './calendarMonth';
 import { countDaysBetween } from './japanTime';
 
-const VALIDITY_YEARS = 2;
+export const INSPECTION_VALIDITY_YEARS = 2;
 const NEW_CAR_VALIDITY_YEARS = 3;
 const MAX_COUNTDOWN_DAYS = 99;
 
@@ -36,7 +36,7 @@ function getPhase(vehicle: Vehicle, today: CalendarDate): InspectionStatus['phas
 export function getInspectionStatus(vehicle: Vehicle, today: CalendarDate): InspectionStatus {
   const daysLeft = countDaysBetween(today, vehicle.inspectionDue);
   const isNewCar = getCalendarYear(vehicle.inspectionDue) - vehicle.year === NEW_CAR_VALIDITY_YEARS;
-  const validityDays = (isNewCar ? NEW_CAR_VALIDITY_YEARS : VALIDITY_YEARS) * daysInYear;
+  const validityDays = (isNewCar ? NEW_CAR_VALIDITY_YEARS : INSPECTION_VALIDITY_YEARS) * daysInYear;
   return {
     phase: getPhase(vehicle, today),
     countdown: getCountdown(daysLeft),

@@ -1,8 +1,7 @@
 import { workTypes } from '../i18n/messages/workTypes';
 import type { PartCategory, Purpose, RepairType } from '../services/generated';
-import type { JobFilter } from '../stores/searchStore';
 import { foldForSearch } from './text';
-import { PART_CATEGORIES, PURPOSES, REPAIR_TYPES } from './workTypes';
+import { ALL_PART_CATEGORIES, ALL_PURPOSES, ALL_REPAIR_TYPES, type JobFilter } from './workTypes';
 
 /** What people type for a job, beside its label in either language. */
 const SYNONYMS: Record<Exclude<Purpose | PartCategory | RepairType, 'other'>, string[]> = {
@@ -63,12 +62,12 @@ function listKeywords(job: Purpose | PartCategory | RepairType): string[] {
 }
 
 const JOBS: { filter: JobFilter; keywords: string[] }[] = [
-  ...PURPOSES.map((purpose) => ({ filter: { purpose }, keywords: listKeywords(purpose) })),
-  ...PART_CATEGORIES.map((partCategory) => ({
+  ...ALL_PURPOSES.map((purpose) => ({ filter: { purpose }, keywords: listKeywords(purpose) })),
+  ...ALL_PART_CATEGORIES.map((partCategory) => ({
     filter: { purpose: 'parts_install' as const, partCategory },
     keywords: listKeywords(partCategory),
   })),
-  ...REPAIR_TYPES.map((repairType) => ({
+  ...ALL_REPAIR_TYPES.map((repairType) => ({
     filter: { purpose: 'repair' as const, repairType },
     keywords: listKeywords(repairType),
   })),

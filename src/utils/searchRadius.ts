@@ -1,4 +1,13 @@
-import { RADIUS_STEPS_KM } from './distance';
+export const MIN_RADIUS_KM = 1;
+export const DEFAULT_RADIUS_KM = 10;
+export const MAX_RADIUS_KM = 50;
+export const RADIUS_STEPS_KM = [MIN_RADIUS_KM, 3, 5, DEFAULT_RADIUS_KM, 25, MAX_RADIUS_KM];
+
+/** Returns the radius to offer after an empty search, or undefined at the maximum. */
+export function getWiderRadiusKm(radiusKm: number): number | undefined {
+  return RADIUS_STEPS_KM.find((stepKm) => stepKm > radiusKm && stepKm >= DEFAULT_RADIUS_KM);
+}
+
 
 /**
  * Returns `radiusKm` if it includes one of `distancesKm`, and otherwise the smallest step that does.

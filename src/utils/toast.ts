@@ -2,6 +2,8 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { getSubmitErrorMessage } from '../services/apiError';
+
 function showToast(
   type: 'success' | 'error',
   message: string,
@@ -18,4 +20,8 @@ export function showSuccessToast(message: string): void {
 
 export function showErrorToast(message: string): void {
   showToast('error', message, Haptics.NotificationFeedbackType.Error);
+}
+
+export function showSubmitErrorToast(error: unknown): void {
+  showErrorToast(getSubmitErrorMessage(error));
 }

@@ -11,7 +11,7 @@ function countDaysWithRange(weeklyHours: OpeningHours[], { opens, closes }: Time
 }
 
 /** Returns the most frequent range, or a default for a week without hours. */
-export function getUsualTimeRange(weeklyHours: OpeningHours[]): TimeRange {
+export function getMostFrequentTimeRange(weeklyHours: OpeningHours[]): TimeRange {
   const [{ opens, closes } = DEFAULT_TIME_RANGE] = [...weeklyHours].sort(
     (first, second) =>
       countDaysWithRange(weeklyHours, second) - countDaysWithRange(weeklyHours, first),
@@ -20,7 +20,7 @@ export function getUsualTimeRange(weeklyHours: OpeningHours[]): TimeRange {
 }
 
 export function hasUniformHours(weeklyHours: OpeningHours[]): boolean {
-  return countDaysWithRange(weeklyHours, getUsualTimeRange(weeklyHours)) === weeklyHours.length;
+  return countDaysWithRange(weeklyHours, getMostFrequentTimeRange(weeklyHours)) === weeklyHours.length;
 }
 
 /** Returns a week that is open on exactly `weekdays`. A newly opened day gets the usual range. */
@@ -28,11 +28,11 @@ export function setOpenWeekdays(
   weeklyHours: OpeningHours[],
   weekdays: readonly number[],
 ): OpeningHours[] {
-  const usualRange = getUsualTimeRange(weeklyHours);
+  const mostFrequentRange = getMostFrequentTimeRange(weeklyHours);
   return [...weekdays]
     .sort((first, second) => first - second)
     .map(
-      (weekday) => weeklyHours.find((day) => day.weekday === weekday) ?? { weekday, ...usualRange },
+      (weekday) => weeklyHours.find((day) => day.weekday === weekday) ?? { weekday, ...mostFrequentRange },
     );
 }
 

@@ -1,9 +1,10 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Booking, CalendarDate, CarName, WorkRecord } from '../services/generated';
+import type { Booking, CalendarDate, WorkRecord } from '../services/generated';
 import { zCarName, zWorkCategory, zWorkRecordInput, zYen } from '../services/generated/zod.gen';
 import { yenTextSchema } from './amounts';
+import { pickCarName } from './carCatalog';
 import { toJapanDate } from './japanTime';
 import { photoDraftsSchema, toPhotoDrafts } from './photoDrafts';
 
@@ -27,10 +28,6 @@ export type WorkRecordFormValues = z.input<typeof workRecordFormSchema>;
 export type WorkRecordFormOutput = z.output<typeof workRecordFormSchema>;
 export type WorkRecordFormControl = Control<WorkRecordFormValues, unknown, WorkRecordFormOutput>;
 export type WorkRecordDraft = Partial<WorkRecordFormValues>;
-
-function pickCarName({ make, model, makeJa, modelJa }: CarName): CarName {
-  return { make, model, makeJa, modelJa };
-}
 
 export function createWorkRecordDraft(performedOn: CalendarDate): WorkRecordDraft {
   return {

@@ -18,7 +18,7 @@ export function OptionRow<Value extends string>({
   icon,
   ...sheetProps
 }: OptionRowProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
@@ -26,9 +26,9 @@ export function OptionRow<Value extends string>({
         icon={icon}
         title={sheetProps.title}
         value={sheetProps.getLabel(sheetProps.selectedValue)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
+      {isSheetOpen && <OptionSheet {...sheetProps} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -5,9 +5,8 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { useRequestSignInCode } from '../../hooks/useSignIn';
-import { getSubmitErrorMessage } from '../../services/apiError';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { showErrorToast } from '../../utils/toast';
+import { showSubmitErrorToast } from '../../utils/toast';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
 
@@ -28,7 +27,7 @@ export function ResendCodeButton({ email, onCodeSent }: ResendCodeButtonProps): 
   function requestCode(): void {
     codeRequest.mutate(
       { email },
-      { onSuccess: onCodeSent, onError: (error) => showErrorToast(getSubmitErrorMessage(error)) },
+      { onSuccess: onCodeSent, onError: showSubmitErrorToast },
     );
   }
 

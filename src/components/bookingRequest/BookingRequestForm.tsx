@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useBookingForm } from '../../hooks/useBookingForm';
-import { useCreateBooking } from '../../hooks/useBookingMutations';
+import { useCreateBooking } from '../../hooks/useCreateBooking';
 import { useLocale } from '../../hooks/useLocale';
 import type { BookingRequestParams } from '../../navigation/types';
 import { isRefusal } from '../../services/apiError';

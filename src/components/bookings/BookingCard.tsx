@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useCancelBooking } from '../../hooks/useCancelBooking';
+import { useFollowUpAction } from '../../hooks/useFollowUpAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
-import { useRequestAgain } from '../../hooks/useRequestAgain';
 import type { Booking } from '../../services/generated';
-import { canCancelBooking, canReviewBooking } from '../../utils/bookingRules';
-import { StarRating } from '../reviews/StarRating';
+import { canCancelBooking } from '../../utils/bookingRules';
+import { RatingStars } from '../reviews/RatingStars';
 import { TextButton } from '../TextButton';
 import { BookingCardFooter } from './BookingCardFooter';
 import { BookingCardFrame } from './BookingCardFrame';
@@ -15,31 +14,17 @@ import { CancelFailureNotice } from './CancelFailureNotice';
 
 /** A row of My bookings, with the most useful next action. */
 export function BookingCard({ booking }: { booking: Booking }): ReactNode {
-  const navigation = useNavigation();
+  
   const { t } = useLocale();
   const isOnline = useIsOnline();
   const cancellation = useCancelBooking(booking);
-  const requestAgain = useRequestAgain(booking);
+  const followUp = useFollowUpAction(booking);
 
   function renderAction(): ReactNode {
-    if (booking.reviewRating) return <StarRating rating={booking.reviewRating} />;
-    if (canReviewBooking(booking)) {
-      return (
-        <TextButton
-          label={t('reviews.write.title')}
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('WriteReview', { bookingId: booking.id })}
-        />
-      );
-    }
-    if (requestAgain) {
-      return (
-        <TextButton
-          label={t('bookings.requestAgain')}
-          isDisabled={!isOnline}
-          onPress={requestAgain}
-        />
-      );
+    if (booking.reviewRating) return <RatingStars rating={booking.reviewRating} />;
+    if (followUp) {
+      const { label, isDisabled, onPress } = followUp;
+      return <TextButton label={label} isDisabled={isDisabled} onPress={onPress} />;
     }
     if (!canCancelBooking(booking)) return null;
     return (

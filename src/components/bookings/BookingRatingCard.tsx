@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { layout } from '../Layout';
-import { StarRating } from '../reviews/StarRating';
+import { RatingStars } from '../reviews/RatingStars';
 import type { BookingViewer } from './formatBooking';
 
 interface BookingRatingCardProps {
@@ -21,7 +21,7 @@ export function BookingRatingCard({ rating, viewer }: BookingRatingCardProps): R
       <AppText variant="cardTitle" style={layout.fill}>
         {t(`bookings.detail.rating.${viewer}`)}
       </AppText>
-      <StarRating rating={rating} size={20} />
+      <RatingStars rating={rating} size={20} />
     </Card>
   );
 }

@@ -6,11 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
 import { createThemedStyles, spacing, type Tone } from '../../theme';
 import { findSlotIndex } from '../../utils/bookingSlots';
-import {
-  listTimelineSteps,
-  type TimelineStep,
-  type TimelineStepKind,
-} from '../../utils/bookingTimeline';
+import { type BookingStep, type BookingStepKind, listBookingSteps } from '../../utils/bookingTimeline';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
@@ -19,7 +15,7 @@ import { Column } from '../Layout';
 import { type BookingViewer, formatRank } from './formatBooking';
 import { STAGE_APPEARANCE } from './stageAppearance';
 
-const STEP_APPEARANCE: Record<TimelineStepKind, { icon: IconName; tone: Tone }> = {
+const STEP_APPEARANCE: Record<BookingStepKind, { icon: IconName; tone: Tone }> = {
   ...STAGE_APPEARANCE,
   requested: { icon: 'checkmark', tone: 'success' },
   completed: { icon: 'checkmark', tone: 'success' },
@@ -35,11 +31,11 @@ interface BookingTimelineProps {
 export function BookingTimeline({ booking, viewer }: BookingTimelineProps): ReactNode {
   const styles = useStyles();
   const { t, formatDate } = useLocale();
-  const steps = listTimelineSteps(booking, useNow());
+  const steps = listBookingSteps(booking, useNow());
   const { confirmedSlot, preferredSlots } = booking;
   const rank = confirmedSlot && formatRank(findSlotIndex(preferredSlots, confirmedSlot), t);
 
-  function formatCaption({ kind, occurredAt }: TimelineStep): string | undefined {
+  function formatCaption({ kind, occurredAt }: BookingStep): string | undefined {
     if (kind === 'awaitingAnswer' || kind === 'awaitingVisit') {
       return t(`bookings.timeline.hints.${viewer}.${kind}`);
     }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Booking } from '../../services/generated';
-import { suggestNextInspectionDue } from '../../utils/bookingRules';
+import { suggestNextInspectionDue } from '../../utils/nextInspection';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -18,3 +18,7 @@ export function formatBookingJob({ service, category }: Booking, t: TFunction): 
     ? t(`workTypes.categories.${category}`)
     : t(`workTypes.purposes.${service}`);
 }
+
+export function formatCustomerName(booking: Booking, t: TFunction): string {
+  return booking.contactName || t('inbox.unnamedCustomer');
+}

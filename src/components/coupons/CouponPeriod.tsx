@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useCouponValidity } from '../../hooks/useCouponValidity';
 import { useLocale } from '../../hooks/useLocale';
 import type { Coupon } from '../../services/generated';
+import { getCalendarYear } from '../../utils/calendarMonth';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { layout, Row } from '../Layout';
 import { Tag } from '../Tag';
-import { useCouponValidity } from './useCouponValidity';
 
 const EXPIRY_WARNING_DAY_COUNT = 7;
 
@@ -14,7 +15,7 @@ const EXPIRY_WARNING_DAY_COUNT = 7;
 export function CouponPeriod({ coupon }: { coupon: Coupon }): ReactNode {
   const { t, formatDate } = useLocale();
   const { validFrom, validTo } = coupon;
-  const isWithinOneYear = validFrom.slice(0, 4) === validTo.slice(0, 4);
+  const isWithinOneYear = getCalendarYear(validFrom) === getCalendarYear(validTo);
 
   return (
     <Row gap="sm" style={[layout.spaceBetween, layout.wrap]}>

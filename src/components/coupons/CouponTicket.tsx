@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useCouponValidity } from '../../hooks/useCouponValidity';
 import { useLocale } from '../../hooks/useLocale';
 import type { CouponOffer } from '../../services/generated';
 import { createThemedStyles, spacing } from '../../theme';
@@ -10,7 +11,6 @@ import { Icon } from '../Icon';
 import { Column, layout, Row } from '../Layout';
 import { formatDiscountAmount } from './formatDiscount';
 import { TicketPerforation } from './TicketPerforation';
-import { useCouponValidity } from './useCouponValidity';
 
 interface CouponTicketProps {
   offer: CouponOffer;

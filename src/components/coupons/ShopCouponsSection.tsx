@@ -15,22 +15,22 @@ const PREVIEW_COUPON_COUNT = 3;
 /** Hidden for a shop without coupons. */
 export function ShopCouponsSection({ shopId }: { shopId: string }): ReactNode {
   const { t } = useLocale();
-  const query = useBookableCoupons(shopId);
+  const couponsQuery = useBookableCoupons(shopId);
   const [isExpanded, setIsExpanded] = useState(false);
-  const coupons = flattenPages(query.data);
+  const coupons = flattenPages(couponsQuery.data);
   const visibleCoupons = isExpanded ? coupons : coupons.slice(0, PREVIEW_COUPON_COUNT);
-  const hasMoreCoupons = coupons.length > visibleCoupons.length || query.hasNextPage;
+  const hasMoreCoupons = coupons.length > visibleCoupons.length || couponsQuery.hasNextPage;
 
   function showMoreCoupons(): void {
-    if (isExpanded) void query.fetchNextPage();
+    if (isExpanded) void couponsQuery.fetchNextPage();
     else setIsExpanded(true);
   }
 
-  if (query.data && coupons.length === 0) return null;
+  if (couponsQuery.data && coupons.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('coupons.shopSection')} />
-      <QueryContent isInline query={query} skeleton={<CouponSkeleton count={1} />}>
+      <QueryContent isInline query={couponsQuery} skeleton={<CouponSkeleton count={1} />}>
         {() =>
           visibleCoupons.map((coupon) => (
             <CouponLink
@@ -41,15 +41,15 @@ export function ShopCouponsSection({ shopId }: { shopId: string }): ReactNode {
           ))
         }
       </QueryContent>
-      {query.isFetchNextPageError && (
-        <LoadFailure isInline error={query.error} onRetry={query.fetchNextPage} />
+      {couponsQuery.isFetchNextPageError && (
+        <LoadFailure isInline error={couponsQuery.error} onRetry={couponsQuery.fetchNextPage} />
       )}
-      {hasMoreCoupons && !query.isFetchNextPageError && (
+      {hasMoreCoupons && !couponsQuery.isFetchNextPageError && (
         <Button
           isCompact
           variant="outline"
           label={t('coupons.showMore')}
-          isLoading={query.isFetchingNextPage}
+          isLoading={couponsQuery.isFetchingNextPage}
           onPress={showMoreCoupons}
         />
       )}

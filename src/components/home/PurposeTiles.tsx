@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { spacing } from '../../theme';
-import { PURPOSES } from '../../utils/workTypes';
+import { ALL_PURPOSES } from '../../utils/workTypes';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconDisc } from '../IconDisc';
@@ -17,7 +17,7 @@ export function PurposeTiles(): ReactNode {
 
   return (
     <Row gap="sm" style={styles.tiles}>
-      {PURPOSES.map((purpose) => (
+      {ALL_PURPOSES.map((purpose) => (
         <Card
           key={purpose}
           onPress={() => openSearch({ segment: 'shops', shopJob: { purpose } })}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { BookingChange } from '../../hooks/useBookingMutations';
+import type { BookingChange } from '../../hooks/useBookingChange';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getSubmitErrorMessage } from '../../services/apiError';
 import { Button } from '../Button';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useBookingChange } from '../../hooks/useBookingMutations';
+import { useBookingChange } from '../../hooks/useBookingChange';
 import { useLocale } from '../../hooks/useLocale';
 import { BookingChangeButton } from './BookingChangeButton';
 

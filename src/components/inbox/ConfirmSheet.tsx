@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { BookingChange } from '../../hooks/useBookingMutations';
+import type { BookingChange } from '../../hooks/useBookingChange';
 import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
 import { zBookingPatch } from '../../services/generated/zod.gen';
 import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
-import { formatBookingJob } from '../bookings/formatBooking';
+import { formatBookingJob, formatCustomerName } from '../bookings/formatBooking';
 import { FormTextField } from '../form/FormTextField';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { BookingChangeButton } from './BookingChangeButton';
-import { formatCustomerName } from './CustomerContact';
 
 export const confirmationSchema = zBookingPatch.pick({ shopMessage: true });
 

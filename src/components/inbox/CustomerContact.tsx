@@ -1,16 +1,13 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { useLinks } from '../../hooks/useLinks';
 import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
+import { formatCustomerName } from '../bookings/formatBooking';
 import { IconButton } from '../IconButton';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
-export function formatCustomerName(booking: Booking, t: TFunction): string {
-  return booking.contactName || t('inbox.unnamedCustomer');
-}
 
 export function CallCustomerButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLocale();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { BookingChange } from '../../hooks/useBookingMutations';
+import type { BookingChange } from '../../hooks/useBookingChange';
 import { useLocale } from '../../hooks/useLocale';
 import { i18n } from '../../i18n';
 import { zBookingPatch } from '../../services/generated/zod.gen';

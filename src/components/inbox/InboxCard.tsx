@@ -7,13 +7,14 @@ import { canCompleteBooking, getBookingStage } from '../../utils/bookingRules';
 import { AppText } from '../AppText';
 import { BookingCardFooter } from '../bookings/BookingCardFooter';
 import { BookingCardFrame } from '../bookings/BookingCardFrame';
+import { formatCustomerName } from '../bookings/formatBooking';
 import { formatDiscount } from '../coupons/formatDiscount';
 import { Row } from '../Layout';
-import { StarRating } from '../reviews/StarRating';
+import { RatingStars } from '../reviews/RatingStars';
 import { Tag } from '../Tag';
 import { CompleteBookingButton } from './CompleteBookingButton';
-import { CallCustomerButton, formatCustomerName } from './CustomerContact';
-import { formatElapsedTime } from './formatElapsedTime';
+import { CallCustomerButton } from './CustomerContact';
+import { formatRequestAge } from './formatRequestAge';
 import { RequestAnswerForm } from './RequestAnswerForm';
 
 interface InboxCardProps {
@@ -39,7 +40,7 @@ export function InboxCard({ booking, isFirst }: InboxCardProps): ReactNode {
         action={stage === 'confirmed' && callButton}
       >
         <BookingCardFooter booking={booking}>
-          {!!reviewRating && <StarRating rating={reviewRating} />}
+          {!!reviewRating && <RatingStars rating={reviewRating} />}
         </BookingCardFooter>
         {canCompleteBooking(booking, now) && (
           <CompleteBookingButton isCompact bookingId={booking.id} />
@@ -48,20 +49,20 @@ export function InboxCard({ booking, isFirst }: InboxCardProps): ReactNode {
     );
   }
 
-  const elapsedTime = formatElapsedTime(booking.createdAt, now, locale);
+  const requestAge = formatRequestAge(booking.createdAt, now, locale);
   if (!isFirst) {
     return (
       <BookingCardFrame
         isCompact
         booking={booking}
-        subtitle={`${formatCarName(booking.vehicle)} · ${elapsedTime}`}
+        subtitle={`${formatCarName(booking.vehicle)} · ${requestAge}`}
       />
     );
   }
   return (
     <BookingCardFrame
       booking={booking}
-      subtitle={`${customerName} · ${elapsedTime}`}
+      subtitle={`${customerName} · ${requestAge}`}
       action={callButton}
     >
       {!!note && <AppText>{note}</AppText>}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../contexts/ClockContext';
-import { useBookingChange } from '../../hooks/useBookingMutations';
+import { useBookingChange } from '../../hooks/useBookingChange';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -12,8 +12,8 @@ import { hasSlotPassed } from '../../utils/bookingSlots';
 import { Button } from '../Button';
 import { layout, Row } from '../Layout';
 import { Notice } from '../Notice';
-import { ConfirmSheet, confirmationSchema } from './ConfirmSheet';
-import { DeclineSheet, declineSchema } from './DeclineSheet';
+import { confirmationSchema, ConfirmSheet } from './ConfirmSheet';
+import { declineSchema, DeclineSheet } from './DeclineSheet';
 import { SlotRadioGroup } from './SlotRadioGroup';
 
 /** The staff's answer to a request: confirm one of its slots, or decline it. */

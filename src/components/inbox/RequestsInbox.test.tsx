@@ -2,16 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createPage, sampleBooking, sampleCoupon, sampleStaff } from '../../../dev/stub/samples';
 import { completedBooking, confirmedBooking } from '../../../test/bookingSamples';
-import {
-  adapters,
-  advanceTime,
-  api,
-  launchApp,
-  pressButton,
-  pressRadio,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { adapters, advanceTime, api, fillField, launchApp, pressButton, pressRadio, setOnline } from '../../../test/testApp';
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const getSentPatches = () => api.getRequests('PATCH /bookings/{id}').map(({ body }) => body);
@@ -27,7 +18,7 @@ test('Confirm sends the chosen slot and the message', async () => {
   await openInbox();
   await pressRadio(/Sun, Jan 17/);
   await pressButton('Confirm');
-  await user.paste(screen.getByLabelText('Message to the customer'), 'A loan car is ready.');
+  await fillField('Message to the customer', 'A loan car is ready.');
 
   await pressButton('Confirm booking');
 
@@ -57,7 +48,7 @@ test('Decline sends a quick reason', async () => {
 test('Decline needs a reason', async () => {
   await openInbox();
   await pressButton('Decline');
-  await user.paste(screen.getByLabelText('Reason'), '  ');
+  await fillField('Reason', '  ');
 
   await pressButton('Decline request');
 
@@ -67,7 +58,7 @@ test('Decline needs a reason', async () => {
 test('a typed reason is kept when the sheet is closed and reopened', async () => {
   await openInbox();
   await pressButton('Decline');
-  await user.paste(screen.getByLabelText('Reason'), 'The lift is being repaired.');
+  await fillField('Reason', 'The lift is being repaired.');
 
   await pressButton('Close');
   await pressButton('Decline');
@@ -117,14 +108,18 @@ test('a slot shows how many confirmed bookings hold it', async () => {
   expect(screen.getByRole('radio', { name: /Sun, Jan 17/ })).toHaveTextContent(/2 booked/);
 });
 
-test('a slot that has passed cannot be chosen', async () => {
-  await openInbox({
-    ...sampleBooking,
-    preferredSlots: ['2027-01-08T01:00:00Z', ...sampleBooking.preferredSlots.slice(1)],
+describe('when the first slot has passed', () => {
+  const preferredSlots = ['2027-01-08T01:00:00Z', ...sampleBooking.preferredSlots.slice(1)];
+
+  beforeEach(() => openInbox({ ...sampleBooking, preferredSlots }));
+
+  test('it cannot be chosen', () => {
+    expect(screen.getByRole('radio', { name: /Fri, Jan 8/ })).toBeDisabled();
   });
 
-  expect(screen.getByRole('radio', { name: /Fri, Jan 8/ })).toBeDisabled();
-  expect(screen.getByRole('radio', { name: /Sun, Jan 17/ })).toBeChecked();
+  test('the second slot is selected', () => {
+    expect(screen.getByRole('radio', { name: /Sun, Jan 17/ })).toBeChecked();
+  });
 });
 
 test("a slot outside the coupon's validity is flagged", async () => {

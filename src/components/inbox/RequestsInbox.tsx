@@ -2,16 +2,14 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useBookingCounts } from '../../hooks/useBookingCounts';
 import { useBookings } from '../../hooks/useBookings';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
-import { useUser } from '../../stores/sessionStore';
 import { BookingListSkeleton } from '../bookings/BookingListSkeleton';
 import { Chip, ChipGroup } from '../Chip';
 import { PushDeniedNotice } from '../notifications/PushDeniedNotice';
 import { PagedList } from '../PagedList';
+import { Screen } from '../Screen';
 import { StateMessage } from '../StateMessage';
-import { StatusBanner } from '../StatusBanner';
 import { InboxCard } from './InboxCard';
 
 const INBOX_VIEWS = ['new', 'confirmed', 'closed'] as const;
@@ -22,12 +20,10 @@ function renderBooking({ item, index }: { item: Booking; index: number }): React
   return <InboxCard key={item.id} booking={item} isFirst={index === 0} />;
 }
 
-/** The bookings of the signed-in staff member's shop. */
-export function RequestsInbox(): ReactNode {
+export function RequestsInbox({ shopId }: { shopId: string }): ReactNode {
   const { t } = useLocale();
-  const isOnline = useIsOnline();
   const [selectedView, setSelectedView] = useState<InboxView>('new');
-  const bookingsQuery = useBookings(selectedView, useUser()?.shopId);
+  const bookingsQuery = useBookings(selectedView, shopId);
   const countsQuery = useBookingCounts();
 
   function formatViewLabel(view: InboxView): string {
@@ -41,13 +37,13 @@ export function RequestsInbox(): ReactNode {
     return bookingsQuery.refetch();
   }
 
+  const inboxQuery = { ...bookingsQuery, refetch: refetchInbox };
+
   return (
-    <>
-      {/* The enclosing Screen shows the offline banner. */}
-      {isOnline && <StatusBanner query={bookingsQuery} />}
-      <PagedList
+<Screen query={inboxQuery}>
+<PagedList
         key={selectedView}
-        query={{ ...bookingsQuery, refetch: refetchInbox }}
+        query={inboxQuery}
         renderItem={renderBooking}
         skeleton={<BookingListSkeleton />}
         header={
@@ -73,6 +69,6 @@ export function RequestsInbox(): ReactNode {
           />
         }
       />
-    </>
+    </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
-import { useOpenNotification } from '../../hooks/useNotifications';
+import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { useToday } from '../../hooks/useToday';
 import type { Notification, NotificationKind } from '../../services/generated';
 import type { Tone } from '../../theme';
 import { countDaysBetween, toJapanDate } from '../../utils/japanTime';
@@ -29,7 +29,7 @@ const KIND_APPEARANCE: Record<NotificationKind, { icon: IconName; tone: Tone }> 
 export function NotificationCard({ notification }: { notification: Notification }): ReactNode {
   const { t, formatDate } = useLocale();
   const openNotification = useOpenNotification();
-  const ageInDays = countDaysBetween(toJapanDate(notification.createdAt), toJapanDate(useNow()));
+  const ageInDays = countDaysBetween(toJapanDate(notification.createdAt), useToday());
 
   return (
     <Card

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { useMarkNotificationsRead } from '../../hooks/useNotifications';
-import { getSubmitErrorMessage } from '../../services/apiError';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../../utils/toast';
+import { showSubmitErrorToast } from '../../utils/toast';
 import { AppText } from '../AppText';
 import { layout, Row } from '../Layout';
 import { TextButton } from '../TextButton';
@@ -17,7 +16,7 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactNo
   const { mutate: markRead, isPending } = useMarkNotificationsRead();
 
   function markAllRead(): void {
-    markRead({}, { onError: (error) => showErrorToast(getSubmitErrorMessage(error)) });
+    markRead({}, { onError: showSubmitErrorToast });
   }
 
   return (

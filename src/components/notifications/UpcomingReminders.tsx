@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
-import { useUpcomingReminders } from '../../hooks/useNotifications';
+import { useUpcomingReminders } from '../../hooks/useUpcomingReminders';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Reminder } from '../../services/generated';
 import { ListGroup } from '../ListGroup';
@@ -12,10 +12,10 @@ import { SkeletonRows } from '../Skeleton';
 
 export function UpcomingReminders(): ReactNode {
   const { t } = useLocale();
-  const query = useUpcomingReminders();
+  const remindersQuery = useUpcomingReminders();
 
   return (
-    <QueryContent isInline query={query} skeleton={<SkeletonRows />}>
+    <QueryContent isInline query={remindersQuery} skeleton={<SkeletonRows />}>
       {(reminders) =>
         reminders.length > 0 ? (
           <ListGroup>

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Column, layout, Row } from '../Layout';
-import { StarRating } from './StarRating';
+import { RatingStars } from './RatingStars';
 
 export function RatingSummary({ shop }: { shop: ShopSummary }): ReactNode {
   const { t } = useLocale();
@@ -16,7 +16,7 @@ export function RatingSummary({ shop }: { shop: ShopSummary }): ReactNode {
       <Row gap="md">
         <AppText variant="display">{shop.ratingAvg.toFixed(1)}</AppText>
         <Column fill>
-          <StarRating rating={shop.ratingAvg} size={18} />
+          <RatingStars rating={shop.ratingAvg} size={18} />
           <AppText variant="caption" color="textMuted">
             {shop.name} · {t('shops.reviewCount', { count: shop.reviewCount })}
           </AppText>

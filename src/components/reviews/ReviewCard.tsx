@@ -12,8 +12,8 @@ import { Column, layout, Row } from '../Layout';
 import { PURPOSE_APPEARANCE } from '../purposeAppearance';
 import { Tag } from '../Tag';
 import { formatAuthorName } from './formatAuthorName';
+import { RatingStars } from './RatingStars';
 import { ReviewMenu } from './ReviewMenu';
-import { StarRating } from './StarRating';
 
 export function ReviewCard({ review }: { review: Review }): ReactNode {
   const styles = useStyles();
@@ -45,7 +45,7 @@ export function ReviewCard({ review }: { review: Review }): ReactNode {
         {!isOwnReview && <ReviewMenu key={review.id} review={review} />}
       </Row>
       <Row gap="sm" style={layout.wrap}>
-        <StarRating rating={review.rating} />
+        <RatingStars rating={review.rating} />
         <Tag
           label={t(`workTypes.purposes.${review.service}`)}
           tone={PURPOSE_APPEARANCE[review.service].tone}

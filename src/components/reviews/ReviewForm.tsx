@@ -20,7 +20,7 @@ import { FormTextField } from '../form/FormTextField';
 import { Column, Divider, Row } from '../Layout';
 import { Photo } from '../Photo';
 import { formatAuthorName } from './formatAuthorName';
-import { StarRatingInput } from './StarRatingInput';
+import { RatingInput } from './RatingInput';
 
 const { rating: ratingSchema, text: textSchema } = zReviewInput.shape;
 const reviewSchema = z.object({ rating: ratingSchema, text: z.string().trim().pipe(textSchema) });
@@ -63,7 +63,7 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactNode {
         <AppText role="heading" variant="section" align="center">
           {t('reviews.write.question')}
         </AppText>
-        <StarRatingInput
+        <RatingInput
           rating={rating.field.value}
           error={rating.fieldState.error && t('reviews.write.ratingRequired')}
           onChange={rating.field.onChange}

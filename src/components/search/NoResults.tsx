@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { useSearchArea } from '../../hooks/useSearchArea';
 import { updateSearch, useSearchStore } from '../../stores/searchStore';
-import { getWiderRadiusKm } from '../../utils/distance';
+import { getWiderRadiusKm } from '../../utils/searchRadius';
 import type { IconName } from '../Icon';
 import { StateMessage } from '../StateMessage';
 import { TextButton } from '../TextButton';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
 import { updateSearch, useSearchStore } from '../../stores/searchStore';
-import { RADIUS_STEPS_KM } from '../../utils/distance';
+import { RADIUS_STEPS_KM } from '../../utils/searchRadius';
 import { Chip } from '../Chip';
 import { OptionSheet } from '../OptionSheet';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
-import type { JobFilter } from '../../stores/searchStore';
-import { PART_CATEGORIES, PURPOSES, REPAIR_TYPES } from '../../utils/workTypes';
+import { ALL_PART_CATEGORIES, ALL_PURPOSES, ALL_REPAIR_TYPES, type JobFilter } from '../../utils/workTypes';
 import { OptionalChoiceField } from '../form/OptionalChoiceField';
 import { OtherJobNote } from './OtherJobNote';
 
@@ -18,7 +17,7 @@ export function JobFilterFields({ job, onChange }: JobFilterFieldsProps): ReactN
     <>
       <OptionalChoiceField
         label={t('shops.purpose')}
-        values={PURPOSES}
+        values={ALL_PURPOSES}
         selectedValue={job.purpose}
         getLabel={(purpose) => t(`workTypes.purposes.${purpose}`)}
         onChange={(purpose) => onChange({ purpose })}
@@ -26,7 +25,7 @@ export function JobFilterFields({ job, onChange }: JobFilterFieldsProps): ReactN
       {job.purpose === 'parts_install' && (
         <OptionalChoiceField
           label={t('shops.part')}
-          values={PART_CATEGORIES}
+          values={ALL_PART_CATEGORIES}
           selectedValue={job.partCategory}
           getLabel={(category) => t(`workTypes.categories.${category}`)}
           onChange={(partCategory) => onChange({ ...job, partCategory })}
@@ -35,7 +34,7 @@ export function JobFilterFields({ job, onChange }: JobFilterFieldsProps): ReactN
       {job.purpose === 'repair' && (
         <OptionalChoiceField
           label={t('shops.repairType')}
-          values={REPAIR_TYPES}
+          values={ALL_REPAIR_TYPES}
           selectedValue={job.repairType}
           getLabel={(category) => t(`workTypes.categories.${category}`)}
           onChange={(repairType) => onChange({ ...job, repairType })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
-import type { JobFilter } from '../../stores/searchStore';
+import type { JobFilter } from '../../utils/workTypes';
 import { Notice } from '../Notice';
 
 /** Says what to do about a part or a repair that is not on the list. */

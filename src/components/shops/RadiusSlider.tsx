@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../utils/distance';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../utils/searchRadius';
 import { AppText } from '../AppText';
 import { Column, layout, Row } from '../Layout';
 

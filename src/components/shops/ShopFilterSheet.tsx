@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { type ShopFilters, useShopSearch } from '../../hooks/useShops';
 import { zShopSort } from '../../services/generated/zod.gen';
 import { updateSearch, useSearchStore } from '../../stores/searchStore';
-import { DEFAULT_RADIUS_KM } from '../../utils/distance';
+import { DEFAULT_RADIUS_KM } from '../../utils/searchRadius';
 import { Button } from '../Button';
 import { Field } from '../form/Field';
 import { SegmentedControl } from '../SegmentedControl';

@@ -4,8 +4,9 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import type { TabParamList } from '../../navigation/types';
-import { type JobFilter, type SearchState, updateSearch, useSearchStore } from '../../stores/searchStore';
+import { type SearchState, updateSearch, useSearchStore } from '../../stores/searchStore';
 import { findJob, suggestJobs } from '../../utils/jobKeywords';
+import type { JobFilter } from '../../utils/workTypes';
 import { SearchField } from '../form/SearchField';
 import { Column } from '../Layout';
 import { ListRow } from '../ListRow';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import type { Shop } from '../../services/generated';
-import { getWeekday, toJapanDate } from '../../utils/japanTime';
+import { getWeekday } from '../../utils/japanTime';
 import { WEEKDAYS } from '../../utils/openingHours';
 import { formatTimeRange } from '../../utils/weeklyHours';
 import { AppText } from '../AppText';
@@ -12,7 +12,7 @@ import { Column, layout, Row } from '../Layout';
 /** A shop's weekly hours, upcoming closed dates and note. */
 export function WeeklyHoursTable({ shop }: { shop: Shop }): ReactNode {
   const { t, formatDate } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const closedDates = shop.closedDates
     .filter((date) => date >= today)
     .map((date) => formatDate(date, 'monthDay'));

@@ -22,11 +22,11 @@ import { InspectionProgressBar } from './InspectionProgressBar';
 export function InspectionCountdownCard(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
-  const vehicles = useVehicles();
+  const vehiclesQuery = useVehicles();
 
   if (!user) return <InvitationCard onPress={() => navigation.navigate('SignIn')} />;
   return (
-    <QueryContent isInline query={vehicles} skeleton={<SkeletonCards count={1} imageSize={0} />}>
+    <QueryContent isInline query={vehiclesQuery} skeleton={<SkeletonCards count={1} imageSize={0} />}>
       {([vehicle]) =>
         vehicle ? (
           <CountdownCard vehicle={vehicle} />

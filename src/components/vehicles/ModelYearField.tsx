@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import { zVehicleInput } from '../../services/generated/zod.gen';
 import { getCalendarYear } from '../../utils/calendarMonth';
 import { formatYearWithEra } from '../../utils/eraYear';
-import { toJapanDate } from '../../utils/japanTime';
 import { PickerField } from '../form/PickerField';
 import { OptionSheet } from '../OptionSheet';
 
@@ -19,8 +18,8 @@ interface ModelYearFieldProps {
 
 export function ModelYearField({ value, error, onChange }: ModelYearFieldProps): ReactNode {
   const { t } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
-  const currentYear = getCalendarYear(toJapanDate(useNow()));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const currentYear = getCalendarYear(useToday());
 
   return (
     <>
@@ -29,16 +28,16 @@ export function ModelYearField({ value, error, onChange }: ModelYearFieldProps):
         placeholder={t('vehicles.chooseYear')}
         value={value ? formatYearWithEra(value, t) : undefined}
         error={error}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
+      {isSheetOpen && (
         <OptionSheet
           title={t('vehicles.year')}
           values={Array.from({ length: currentYear - MIN_YEAR + 1 }, (_, age) => currentYear - age)}
           selectedValue={value}
           getLabel={(year) => formatYearWithEra(year, t)}
           onSelect={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

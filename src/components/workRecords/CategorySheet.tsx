@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
 import type { WorkCategory } from '../../services/generated';
-import { PART_CATEGORIES, REPAIR_TYPES } from '../../utils/workTypes';
+import { ALL_PART_CATEGORIES, ALL_REPAIR_TYPES } from '../../utils/workTypes';
 import { Chip, ChipGroup } from '../Chip';
 import { Field } from '../form/Field';
 import { Sheet } from '../Sheet';
 
 const CATEGORY_GROUPS = [
   { name: 'maintenance', categories: ['inspection', 'oil_change'] },
-  { name: 'parts', categories: PART_CATEGORIES.filter((category) => category !== 'other') },
-  { name: 'repairs', categories: REPAIR_TYPES },
+  { name: 'parts', categories: ALL_PART_CATEGORIES.filter((category) => category !== 'other') },
+  { name: 'repairs', categories: ALL_REPAIR_TYPES },
 ] as const;
 
 interface CategorySheetProps {

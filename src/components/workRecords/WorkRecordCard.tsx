@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
 import { useSearchArea } from '../../hooks/useSearchArea';
+import { useToday } from '../../hooks/useToday';
 import type { WorkRecord } from '../../services/generated';
 import { radii, spacing } from '../../theme';
 import { getCompactDateStyle } from '../../utils/compactDate';
-import { toJapanDate } from '../../utils/japanTime';
 import { formatYen } from '../../utils/numbers';
 import { formatTotalCost } from '../../utils/prices';
 import { AppText } from '../AppText';
@@ -26,7 +25,7 @@ interface WorkRecordCardProps {
 export function WorkRecordCard({ record, onPress, hasShopLine }: WorkRecordCardProps): ReactNode {
   const { t, formatCarName, formatDate } = useLocale();
   const { formatDistanceTo } = useSearchArea();
-  const dateStyle = getCompactDateStyle(record.performedOn, toJapanDate(useNow()));
+  const dateStyle = getCompactDateStyle(record.performedOn, useToday());
 
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -14,10 +14,9 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { useDeleteAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
-import { getSubmitErrorMessage } from '../../services/apiError';
 import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
-import { showErrorToast, showSuccessToast } from '../../utils/toast';
+import { showSubmitErrorToast, showSuccessToast } from '../../utils/toast';
 
 const OWNER_CONSEQUENCES = [
   { subject: 'vehicles', icon: 'car-outline' },
@@ -49,7 +48,7 @@ export function AccountDeletionScreen(): ReactNode {
       await deleteAccount();
       showSuccessToast(t('account.deletion.deleted'));
     } catch (error) {
-      showErrorToast(getSubmitErrorMessage(error));
+      showSubmitErrorToast(error);
     }
   }
 

@@ -3,17 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sampleOwner, sampleStaff, sampleVehicle } from '../../../dev/stub/samples';
 import { enterCode, requestCode } from '../../../test/accountSteps';
-import {
-  adapters,
-  api,
-  launchApp,
-  openRoute,
-  pressButton,
-  pressRadio,
-  restartApp,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { adapters, api, fillField, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
 import { darkColors } from '../../theme';
 
 const openAccount = (account = sampleOwner) => launchApp({ route: 'Account', account });
@@ -65,7 +55,7 @@ test('staff reach their own vehicles from Account', async () => {
 test('a saved name shows on Account', async () => {
   await openAccount();
   await pressButton(/Demo Owner/);
-  await user.paste(screen.getByLabelText('Name'), 'Prius commuter');
+  await fillField('Name', 'Prius commuter');
 
   await pressButton('Save');
 
@@ -74,7 +64,7 @@ test('a saved name shows on Account', async () => {
 
 test('an invalid phone number is not sent', async () => {
   await launchApp({ route: 'ProfileEditor', account: sampleOwner });
-  await user.paste(screen.getByLabelText('Phone'), '090-12');
+  await fillField('Phone', '090-12');
 
   await pressButton('Save');
 

@@ -15,7 +15,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import type { Notification } from '../../services/generated';
 import { useUser } from '../../stores/sessionStore';
 
-function renderNotification({ item }: { item: Notification }): ReactElement {
+function renderNotificationCard({ item }: { item: Notification }): ReactElement {
   return <NotificationCard notification={item} />;
 }
 
@@ -24,7 +24,7 @@ export function NotificationInboxScreen({
 }: StackScreenProps<'Notifications'>): ReactNode {
   const { t } = useLocale();
   const user = useUser();
-  const query = useNotifications();
+  const notificationsQuery = useNotifications();
   const unreadCount = useUnreadCount();
   const settingsButton = user && (
     <IconButton
@@ -36,13 +36,13 @@ export function NotificationInboxScreen({
 
   return (
     <Screen
-      query={query}
+      query={notificationsQuery}
       header={<NavigationHeader title={t('notifications.title')} action={settingsButton} />}
     >
       {user ? (
         <PagedList
-          query={query}
-          renderItem={renderNotification}
+          query={notificationsQuery}
+          renderItem={renderNotificationCard}
           header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
           skeleton={<SkeletonCards imageSize={44} />}
           emptyState={

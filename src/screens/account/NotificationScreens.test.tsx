@@ -1,25 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createPage,
-  sampleNotification,
-  sampleOwner,
-  sampleVehicle,
-} from '../../../dev/stub/samples';
+import { createPage, sampleNotification, sampleOwner, sampleVehicle } from '../../../dev/stub/samples';
 import { returnToForeground } from '../../../test/accountSteps';
-import {
-  adapters,
-  advanceTime,
-  api,
-  launchApp,
-  pressButton,
-  setOnline,
-  user,
-} from '../../../test/testApp';
+import { adapters, advanceTime, api, launchApp, pressButton, setOnline, user } from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 describe('the inbox', () => {
-  test('tapping a row marks it as read and opens its subject', async () => {
+  test('tapping a row opens its subject', async () => {
     await launchApp({ account: sampleOwner });
     await pressButton('Notifications, 1 unread');
 
@@ -28,6 +15,13 @@ describe('the inbox', () => {
     expect(navigationRef.getCurrentRoute().params).toEqual({
       bookingId: sampleNotification.bookingId,
     });
+  });
+
+  test('tapping a row marks it as read', async () => {
+    await launchApp({ route: 'Notifications', account: sampleOwner });
+
+    await pressButton(/Booking confirmed/);
+
     await waitFor(() =>
       expect(api.getRequests('POST /notifications/read')).toMatchObject([
         { body: { id: sampleNotification.id } },

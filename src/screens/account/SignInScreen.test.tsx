@@ -2,14 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sampleCoupon, sampleOwner, sampleShop, sampleStaff } from '../../../dev/stub/samples';
 import { enterCode, requestCode } from '../../../test/accountSteps';
-import {
-  adapters,
-  advanceTime,
-  api,
-  launchApp,
-  pressButton,
-  setOnline,
-} from '../../../test/testApp';
+import { adapters, advanceTime, api, launchApp, pressButton, setOnline } from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 async function openCodeStep({ email = sampleOwner.email, params } = {}) {
@@ -108,14 +101,20 @@ test('a new code is not offered during the countdown', async () => {
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 });
 
-test('a new code can be requested after 30 seconds, and the countdown restarts', async () => {
-  await openCodeStep();
-  await advanceTime(30_000);
+describe('requesting a new code after 30 seconds', () => {
+  beforeEach(async () => {
+    await openCodeStep();
+    await advanceTime(30_000);
+    await pressButton('Send a new code');
+  });
 
-  await pressButton('Send a new code');
+  test('sends a second code request', async () => {
+    await waitFor(() => expect(api.getRequests('POST /auth/code')).toHaveLength(2));
+  });
 
-  expect(await screen.findByText('Send a new code in 0:30')).toBeVisible();
-  expect(api.getRequests('POST /auth/code')).toHaveLength(2);
+  test('restarts the countdown', async () => {
+    expect(await screen.findByText('Send a new code in 0:30')).toBeVisible();
+  });
 });
 
 test('Back from the code step keeps the email for correction', async () => {

@@ -1,14 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  sampleBooking,
-  sampleCoupon,
-  sampleNotification,
-  sampleOwner,
-  sampleReview,
-} from '../../../dev/stub/samples';
+import { sampleBooking, sampleCoupon, sampleNotification, sampleOwner, sampleReview } from '../../../dev/stub/samples';
 import { completedBooking, confirmedBooking, expiredBooking } from '../../../test/bookingSamples';
-import { adapters, api, launchApp, pressButton, pressRadio, user } from '../../../test/testApp';
+import { adapters, api, fillField, launchApp, pressButton, pressRadio } from '../../../test/testApp';
 
 function openBooking(booking, route = 'BookingDetail') {
   api.setResponse('GET /bookings/{id}', booking);
@@ -86,7 +80,7 @@ test('a completed inspection opens the vehicle with the due date two years on', 
 describe('Write review', () => {
   async function postReview(text) {
     await pressRadio('4 stars');
-    await user.paste(screen.getByLabelText('Your review'), text);
+    await fillField('Your review', text);
     await pressButton('Post review');
   }
 

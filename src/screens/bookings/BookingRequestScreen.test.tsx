@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, sampleBooking, sampleCoupon, sampleOwner, sampleShop, sampleStaff, sampleVehicle } from '../../../dev/stub/samples';
 import { returnToForeground } from '../../../test/accountSteps';
-import { adapters, advanceTime, api, launchApp, openRoute, pressButton, pressRadio, setOnline, user } from '../../../test/testApp';
+import { adapters, advanceTime, api, fillField, launchApp, openRoute, pressButton, pressRadio, setOnline, user } from '../../../test/testApp';
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const secondVehicle = {
@@ -133,7 +133,7 @@ describe('sending', () => {
     api.setFault({ kind: 'fail' }, 'POST /bookings');
     await openForm();
     await chooseTimes();
-    await user.paste(screen.getByLabelText('Note for the shop'), 'The brakes squeak.');
+    await fillField('Note for the shop', 'The brakes squeak.');
 
     await pressButton('Send request');
 

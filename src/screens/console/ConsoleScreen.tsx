@@ -7,7 +7,6 @@ import { ProfileSegment } from '../../components/console/profile/ProfileSegment'
 import { RecordsSegment } from '../../components/console/records/RecordsSegment';
 import { RequestsInbox } from '../../components/inbox/RequestsInbox';
 import { Column } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
 import type { TabParamList } from '../../navigation/types';
 import { useUser } from '../../stores/sessionStore';
 
@@ -26,11 +25,7 @@ export function ConsoleScreen({
         segment={segment}
         onChangeSegment={(value) => navigation.setParams({ segment: value })}
       />
-      {segment === 'requests' && (
-        <Screen>
-          <RequestsInbox />
-        </Screen>
-      )}
+      {segment === 'requests' && <RequestsInbox shopId={shopId} />}
       {segment === 'records' && <RecordsSegment shopId={shopId} />}
       {segment === 'coupons' && (
         <CouponsSegment

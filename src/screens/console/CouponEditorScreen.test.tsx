@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { sampleCoupon, sampleShop, sampleStaff } from '../../../dev/stub/samples';
-import { fillField } from '../../../test/fillField';
-import { api, launchApp, pressButton, pressRadio } from '../../../test/testApp';
+import { saveEditor } from '../../../test/consoleSteps';
+import { api, fillField, launchApp, pressButton, pressRadio } from '../../../test/testApp';
 
 const openEditor = (params) => launchApp({ route: 'CouponEditor', params, account: sampleStaff });
 const openSampleCoupon = () => openEditor({ couponId: sampleCoupon.id });
 
-async function saveChanges() {
-  await pressButton('Save changes');
-  await screen.findByText('Changes saved');
-  return api.getRequests('PUT /coupons/{id}')[0].body;
-}
+const saveChanges = () => saveEditor('PUT /coupons/{id}');
 
 test('a new coupon needs only an amount, a title and a code', async () => {
   await openEditor();

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import { CouponForm } from '../../components/console/coupons/CouponForm';
 import { EditorLoader } from '../../components/console/EditorLoader';
-import { useNow } from '../../contexts/ClockContext';
 import { useCoupon } from '../../hooks/useCoupons';
 import { useLocale } from '../../hooks/useLocale';
 import { useShop } from '../../hooks/useShops';
+import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/types';
 import { useUser } from '../../stores/sessionStore';
 import { createCouponDraft, toCouponFormValues } from '../../utils/couponForm';
-import { toJapanDate } from '../../utils/japanTime';
 
 export function CouponEditorScreen({ route }: StackScreenProps<'CouponEditor'>): ReactNode {
   const couponId = route.params?.couponId;
@@ -34,7 +33,7 @@ function ExistingCouponEditor({ couponId }: { couponId: string }): ReactNode {
 
 function NewCouponEditor({ shopId }: { shopId: string }): ReactNode {
   const { t } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const shopQuery = useShop(shopId);
 
   return (

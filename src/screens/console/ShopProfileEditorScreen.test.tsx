@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 
 import { sampleShop, sampleStaff } from '../../../dev/stub/samples';
-import { fillField } from '../../../test/fillField';
-import { adapters, api, launchApp, pressButton, pressRadio, user } from '../../../test/testApp';
+import { saveEditor } from '../../../test/consoleSteps';
+import { adapters, api, fillField, launchApp, pressButton, pressRadio, user } from '../../../test/testApp';
 
 const NEW_POSITION = { lat: 35.7, lng: 139.77 };
 
@@ -16,11 +16,7 @@ async function pressCheckbox(name) {
   await user.press(await screen.findByRole('checkbox', { name }));
 }
 
-async function saveChanges() {
-  await pressButton('Save changes');
-  await screen.findByText('Changes saved');
-  return api.getRequests('PUT /shops/{id}')[0].body;
-}
+const saveChanges = () => saveEditor('PUT /shops/{id}');
 
 test('saving without edits changes no field', async () => {
   await openEditor();

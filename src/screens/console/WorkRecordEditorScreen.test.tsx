@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPage, sampleBooking, sampleStaff, sampleWorkRecord } from '../../../dev/stub/samples';
-import { fillField } from '../../../test/fillField';
-import { adapters, advanceTime, api, launchApp, openRoute, pressButton, pressRadio, setOnline } from '../../../test/testApp';
+import { saveEditor } from '../../../test/consoleSteps';
+import { adapters, advanceTime, api, fillField, launchApp, openRoute, pressButton, pressRadio, setOnline } from '../../../test/testApp';
 
 const openEditor = (params) =>
   launchApp({ route: 'WorkRecordEditor', params, account: sampleStaff });
 const openSampleRecord = () => openEditor({ workRecordId: sampleWorkRecord.id });
 
-async function saveChanges() {
-  await pressButton('Save changes');
-  await screen.findByText('Changes saved');
-  return api.getRequests('PUT /workrecords/{id}')[0].body;
-}
+const saveChanges = () => saveEditor('PUT /workrecords/{id}');
 
 test('the total follows the costs as they are typed', async () => {
   await openEditor();

@@ -2,23 +2,18 @@ import type { ReactNode } from 'react';
 
 import { EditorLoader } from '../../components/console/EditorLoader';
 import { WorkRecordForm } from '../../components/console/records/WorkRecordForm';
-import { useNow } from '../../contexts/ClockContext';
 import { useBooking } from '../../hooks/useBookings';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import { useWorkRecord } from '../../hooks/useWorkRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import type { Booking } from '../../services/generated';
-import { toJapanDate } from '../../utils/japanTime';
-import {
-  createDraftFromBooking,
-  createWorkRecordDraft,
-  toWorkRecordFormValues,
-} from '../../utils/workRecordForm';
+import { createDraftFromBooking, createWorkRecordDraft, toWorkRecordFormValues } from '../../utils/workRecordForm';
 
 export function WorkRecordEditorScreen({ route }: StackScreenProps<'WorkRecordEditor'>): ReactNode {
   const { workRecordId, bookingId } = route.params ?? {};
   const { t, formatCarName } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const recordQuery = useWorkRecord(workRecordId);
   const bookingQuery = useBooking(bookingId);
 

@@ -17,11 +17,11 @@ export function VehicleEditorScreen({
   route: { params },
 }: StackScreenProps<'VehicleEditor'>): ReactNode {
   const { t } = useLocale();
-  const query = useVehicles();
+  const vehiclesQuery = useVehicles();
 
   if (!params) return <VehicleForm />;
   return (
-    <QueryScreen title={t('vehicles.edit')} query={query}>
+    <QueryScreen title={t('vehicles.edit')} query={vehiclesQuery}>
       {(vehicles) => <SavedVehicleEditor {...params} vehicles={vehicles} />}
     </QueryScreen>
   );

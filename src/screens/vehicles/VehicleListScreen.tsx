@@ -10,7 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { StateMessage } from '../../components/StateMessage';
 import { ReminderSummaryRow } from '../../components/vehicles/ReminderSummaryRow';
-import { VehicleCard } from '../../components/vehicles/VehicleCard';
+import { VehicleInspectionCard } from '../../components/vehicles/VehicleInspectionCard';
 import { VehicleListSkeleton } from '../../components/vehicles/VehicleListSkeleton';
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
@@ -20,27 +20,27 @@ export function VehicleListScreen(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocale();
   const user = useUser();
-  const query = useVehicles();
+  const vehiclesQuery = useVehicles();
   const isTab = useRoute().name === 'Vehicles';
   const Header = isTab ? PageHeader : NavigationHeader;
   const addAction = {
     label: t('vehicles.add'),
     onPress: () => navigation.navigate('VehicleEditor'),
   };
-  const addButton = !!query.data?.length && (
+  const addButton = !!vehiclesQuery.data?.length && (
     <IconButton icon="add" variant={isTab ? 'filled' : 'plain'} {...addAction} />
   );
 
   return (
-    <Screen query={query} header={<Header title={t('vehicles.title')} action={addButton} />}>
+    <Screen query={vehiclesQuery} header={<Header title={t('vehicles.title')} action={addButton} />}>
       {user ? (
         <ScrollContent isRefreshable>
-          <QueryContent query={query} skeleton={<VehicleListSkeleton />}>
+          <QueryContent query={vehiclesQuery} skeleton={<VehicleListSkeleton />}>
             {(vehicles) =>
               vehicles.length > 0 ? (
                 <>
                   {vehicles.map((vehicle) => (
-                    <VehicleCard key={vehicle.id} vehicle={vehicle} />
+                    <VehicleInspectionCard key={vehicle.id} vehicle={vehicle} />
                   ))}
                   <ReminderSummaryRow user={user} />
                 </>

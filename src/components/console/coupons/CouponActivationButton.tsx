@@ -4,9 +4,8 @@ import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSetCouponActive } from '../../../hooks/useShopConsole';
-import { getSubmitErrorMessage } from '../../../services/apiError';
 import type { Coupon } from '../../../services/generated';
-import { showErrorToast, showSuccessToast } from '../../../utils/toast';
+import { showSubmitErrorToast, showSuccessToast } from '../../../utils/toast';
 import { TextButton } from '../../TextButton';
 
 export function CouponActivationButton({ coupon }: { coupon: Coupon }): ReactNode {
@@ -31,7 +30,7 @@ export function CouponActivationButton({ coupon }: { coupon: Coupon }): ReactNod
       const { active } = await activation.mutateAsync(!coupon.active);
       showSuccessToast(t(active ? 'console.coupons.reactivated' : 'console.coupons.deactivated'));
     } catch (error) {
-      showErrorToast(getSubmitErrorMessage(error));
+      showSubmitErrorToast(error);
     }
   }
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../../contexts/ClockContext';
 import { useLocale } from '../../../hooks/useLocale';
 import { useOpenConsole } from '../../../hooks/useOpenConsole';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveCoupon } from '../../../hooks/useShopConsole';
+import { useToday } from '../../../hooks/useToday';
 import type { Coupon, ShopSummary } from '../../../services/generated';
 import { zCouponInput } from '../../../services/generated/zod.gen';
 import { couponFormSchema, type CouponFormValues } from '../../../utils/couponForm';
 import { getCouponState } from '../../../utils/couponValidity';
-import { toJapanDate } from '../../../utils/japanTime';
 import { showSuccessToast } from '../../../utils/toast';
 import { FormScreen } from '../../form/FormScreen';
 import { FormTextField } from '../../form/FormTextField';
@@ -28,7 +27,7 @@ interface CouponFormProps {
 
 export function CouponForm({ couponId, shop, draft }: CouponFormProps): ReactNode {
   const { t } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const openConsole = useOpenConsole();
   const saveMutation = useSaveCoupon(couponId);
   const form = useSchemaForm(couponFormSchema, draft);

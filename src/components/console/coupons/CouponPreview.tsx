@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useCouponValidity } from '../../../hooks/useCouponValidity';
 import { useLocale } from '../../../hooks/useLocale';
 import type { CouponInput } from '../../../services/generated';
 import { type CouponFormControl, discountSchema } from '../../../utils/couponForm';
 import { CouponHero } from '../../coupons/CouponHero';
 import { CouponTicket } from '../../coupons/CouponTicket';
-import { useCouponValidity } from '../../coupons/useCouponValidity';
 import { Field } from '../../form/Field';
 
 interface CouponPreviewProps {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useCouponValidity } from '../../../hooks/useCouponValidity';
 import { useLocale } from '../../../hooks/useLocale';
 import type { Coupon } from '../../../services/generated';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { CouponTicket } from '../../coupons/CouponTicket';
-import { useCouponValidity } from '../../coupons/useCouponValidity';
 import { Row } from '../../Layout';
 import { TextButton } from '../../TextButton';
 import { CouponActivationButton } from './CouponActivationButton';

@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { useNow } from '../../../contexts/ClockContext';
 import { useLocale } from '../../../hooks/useLocale';
+import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../services/generated';
 import { toggleItem } from '../../../utils/arrays';
-import { toJapanDate } from '../../../utils/japanTime';
 import { Button } from '../../Button';
 import { MonthCalendar } from '../../calendar/MonthCalendar';
 import { Chip, ChipGroup } from '../../Chip';
@@ -19,7 +18,7 @@ interface ClosedDatesFieldProps {
 
 export function ClosedDatesField({ value, onChange, error }: ClosedDatesFieldProps): ReactNode {
   const { t, formatDate } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function toggleDate(date: CalendarDate): void {

@@ -4,12 +4,12 @@ import { useController } from 'react-hook-form';
 import { useLocale } from '../../../hooks/useLocale';
 import { toggleItem } from '../../../utils/arrays';
 import type { ShopProfileFormControl } from '../../../utils/shopProfileForm';
-import { PART_CATEGORIES, PURPOSES, REPAIR_TYPES } from '../../../utils/workTypes';
+import { ALL_PART_CATEGORIES, ALL_PURPOSES, ALL_REPAIR_TYPES } from '../../../utils/workTypes';
 import { Chip, ChipGroup } from '../../Chip';
 import { Field } from '../../form/Field';
 import { PURPOSE_APPEARANCE } from '../../purposeAppearance';
 
-const CATEGORIES_BY_FIELD = { partCategories: PART_CATEGORIES, repairTypes: REPAIR_TYPES };
+const CATEGORIES_BY_FIELD = { partCategories: ALL_PART_CATEGORIES, repairTypes: ALL_REPAIR_TYPES };
 
 export function ServiceFields({ control }: { control: ShopProfileFormControl }): ReactNode {
   const { t } = useLocale();
@@ -22,7 +22,7 @@ export function ServiceFields({ control }: { control: ShopProfileFormControl }):
     <>
       <Field label={t('console.profile.purposes')} error={fieldState.error?.message}>
         <ChipGroup>
-          {PURPOSES.map((purpose) => (
+          {ALL_PURPOSES.map((purpose) => (
             <Chip
               key={purpose}
               kind="checkbox"

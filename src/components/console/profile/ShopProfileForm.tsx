@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useNow } from '../../../contexts/ClockContext';
 import { useLocale } from '../../../hooks/useLocale';
 import { useOpenConsole } from '../../../hooks/useOpenConsole';
 import { usePhotoUploads } from '../../../hooks/usePhotoUploads';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveShopProfile } from '../../../hooks/useShopConsole';
+import { useToday } from '../../../hooks/useToday';
 import type { Shop } from '../../../services/generated';
-import { toJapanDate } from '../../../utils/japanTime';
-import {
-  type ShopProfileFormOutput,
-  shopProfileFormSchema,
-  toShopProfileFormValues,
-} from '../../../utils/shopProfileForm';
+import { type ShopProfileFormOutput, shopProfileFormSchema, toShopProfileFormValues } from '../../../utils/shopProfileForm';
 import { showSuccessToast } from '../../../utils/toast';
 import { FormScreen } from '../../form/FormScreen';
 import { NumberedCard } from '../../NumberedCard';
@@ -24,7 +19,7 @@ import { ServiceFields } from './ServiceFields';
 
 export function ShopProfileForm({ shop }: { shop: Shop }): ReactNode {
   const { t } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const openConsole = useOpenConsole();
   const saveMutation = useSaveShopProfile(shop.id);
   const form = useSchemaForm(shopProfileFormSchema, toShopProfileFormValues(shop, today));

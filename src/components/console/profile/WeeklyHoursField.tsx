@@ -6,13 +6,7 @@ import { useLocale } from '../../../hooks/useLocale';
 import type { OpeningHours } from '../../../services/generated';
 import { toggleItem } from '../../../utils/arrays';
 import { WEEKDAYS } from '../../../utils/openingHours';
-import {
-  formatTimeRange,
-  getUsualTimeRange,
-  hasUniformHours,
-  setOpenWeekdays,
-  setTimeRange,
-} from '../../../utils/weeklyHours';
+import { formatTimeRange, getMostFrequentTimeRange, hasUniformHours, setOpenWeekdays, setTimeRange } from '../../../utils/weeklyHours';
 import { AppText } from '../../AppText';
 import { Field } from '../../form/Field';
 import { Column, Row } from '../../Layout';
@@ -69,12 +63,12 @@ function TimeRangeFields({ value, onChange }: WeeklyHoursFieldProps): ReactNode 
   const { t } = useLocale();
   const { requestConfirmation } = useAdapters();
   const [mode, setMode] = useState<Mode>(hasUniformHours(value) ? 'uniform' : 'perDay');
-  const usualRange = getUsualTimeRange(value);
+  const mostFrequentRange = getMostFrequentTimeRange(value);
 
   function confirmUniformHours(): Promise<boolean> {
     return requestConfirmation({
       title: t('console.hours.unifyTitle'),
-      message: t('console.hours.unifyMessage', { range: formatTimeRange(usualRange) }),
+      message: t('console.hours.unifyMessage', { range: formatTimeRange(mostFrequentRange) }),
       confirmLabel: t('console.hours.unify'),
       cancelLabel: t('common.cancel'),
     });
@@ -84,7 +78,7 @@ function TimeRangeFields({ value, onChange }: WeeklyHoursFieldProps): ReactNode 
     const overwritesHours = nextMode === 'uniform' && !hasUniformHours(value);
     if (overwritesHours && !(await confirmUniformHours())) return;
     setMode(nextMode);
-    if (nextMode === 'uniform') onChange(setTimeRange(value, usualRange));
+    if (nextMode === 'uniform') onChange(setTimeRange(value, mostFrequentRange));
   }
 
   function renderWeekday(weekday: (typeof WEEKDAYS)[number]): ReactNode {
@@ -120,7 +114,7 @@ function TimeRangeFields({ value, onChange }: WeeklyHoursFieldProps): ReactNode 
       ) : (
         <TimeRangeField
           label={t('console.hours.title')}
-          value={usualRange}
+          value={mostFrequentRange}
           onChange={(range) => onChange(setTimeRange(value, range))}
         />
       )}

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useNow } from '../../../contexts/ClockContext';
 import { useLocale } from '../../../hooks/useLocale';
-import { toJapanDate } from '../../../utils/japanTime';
+import { useToday } from '../../../hooks/useToday';
 import type { WorkRecordFormControl } from '../../../utils/workRecordForm';
 import { DateField } from '../../calendar/DateField';
 import { CarPickerField } from '../../catalog/CarPickerField';
@@ -13,7 +12,7 @@ import { CategorySheet } from '../../workRecords/CategorySheet';
 
 export function JobFields({ control }: { control: WorkRecordFormControl }): ReactNode {
   const { t } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
   const category = useController({ control, name: 'category' });
   const car = useController({ control, name: 'car' });

@@ -1,9 +1,9 @@
-import { useNow } from '../../contexts/ClockContext';
-import { useLocale } from '../../hooks/useLocale';
-import type { CouponState } from '../../services/generated';
-import { getCompactDateStyle } from '../../utils/compactDate';
-import { type CouponValidity, getCouponState } from '../../utils/couponValidity';
-import { countDaysBetween, toJapanDate } from '../../utils/japanTime';
+import { useLocale } from './useLocale';
+import type { CouponState } from '../services/generated';
+import { getCompactDateStyle } from '../utils/compactDate';
+import { type CouponValidity, getCouponState } from '../utils/couponValidity';
+import { countDaysBetween } from '../utils/japanTime';
+import { useToday } from './useToday';
 
 interface ValidityStatus {
   state: CouponState;
@@ -15,7 +15,7 @@ interface ValidityStatus {
 
 export function useCouponValidity(coupon: CouponValidity): ValidityStatus {
   const { t, formatDate } = useLocale();
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const state = getCouponState(coupon, today);
   const remainingDayCount = countDaysBetween(today, coupon.validTo);
   const boundary = state === 'scheduled' ? coupon.validFrom : coupon.validTo;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { cannedResponses } from '../../../dev/stub/cannedResponses';
 import { createPage, sampleOwner, sampleShop, sampleWorkRecord } from '../../../dev/stub/samples';
-import { api, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
+import { api, fillField, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline } from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const TYPICAL_RANGE = '¥18,000 – ¥34,000';
@@ -59,8 +59,8 @@ describe('the car filter', () => {
     await openSearch();
     await pressButton('Make or model');
     await pressButton(/Car not listed/);
-    await user.paste(screen.getByLabelText('Make'), ' Lotus ');
-    await user.paste(screen.getByLabelText('Model'), 'Elise');
+    await fillField('Make', ' Lotus ');
+    await fillField('Model', 'Elise');
 
     await pressButton('Use this car');
 
@@ -71,8 +71,8 @@ describe('the car filter', () => {
     await openSearch();
     await pressButton('Make or model');
     await pressButton(/Car not listed/);
-    await user.paste(screen.getByLabelText('Make'), 'Lotus');
-    await user.paste(screen.getByLabelText('Model'), 'x'.repeat(51));
+    await fillField('Make', 'Lotus');
+    await fillField('Model', 'x'.repeat(51));
 
     await pressButton('Use this car');
 

@@ -10,14 +10,14 @@ import { Touchable } from '../Touchable';
 
 const RATING_NAMES = ['poor', 'fair', 'good', 'great', 'best'] as const;
 
-interface StarRatingInputProps {
+interface RatingInputProps {
   /** 0 until the user has chosen. */
   rating: number;
   error: string | undefined;
   onChange: (rating: number) => void;
 }
 
-export function StarRatingInput({ rating, error, onChange }: StarRatingInputProps): ReactNode {
+export function RatingInput({ rating, error, onChange }: RatingInputProps): ReactNode {
   const { t } = useLocale();
   const ratingName = RATING_NAMES[rating - 1];
 

@@ -1,35 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import type { ConfirmationOptions } from '../adapters/types';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { isRefusal } from '../services/apiError';
 import { invalidateBookings, updateCachedBooking } from '../services/bookingCache';
-import {
-  type Booking,
-  type BookingInput,
-  type BookingPatch,
-  createBooking,
-  updateBooking,
-} from '../services/generated';
-import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
+import { type BookingPatch, updateBooking } from '../services/generated';
 import { showErrorToast, showSuccessToast } from '../utils/toast';
 import { useLocale } from './useLocale';
-
-/** Every request of one mounted form has the same Idempotency-Key, so a resubmit cannot book twice. */
-export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInput> {
-  const [idempotencyKey] = useState(() => randomUUID());
-
-  return useMutation({
-    mutationFn: (body) => createBooking({ body, headers: { 'Idempotency-Key': idempotencyKey } }),
-    // The server saves contactName and contactPhone to the account.
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, 'user'] }),
-    // A request that timed out may still have been applied.
-    onSettled: invalidateBookings,
-  });
-}
 
 export interface BookingChange {
   /** With `confirmation`, it asks first. */

@@ -2,14 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createPage, sampleCoupon, sampleOwner, sampleShop } from '../../../dev/stub/samples';
-import {
-  advanceTime,
-  api,
-  launchApp,
-  pressButton,
-  pressRadio,
-  setOnline,
-} from '../../../test/testApp';
+import { advanceTime, api, launchApp, pressButton, pressRadio, setOnline } from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -19,7 +19,7 @@ import { InspectionProgressBar } from './InspectionProgressBar';
 
 const PHASE_TONES = { beforeWindow: 'success', inWindow: 'warning', overdue: 'danger' } as const;
 
-export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
+export function VehicleInspectionCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t, formatDate } = useLocale();
   const { phase, countdown, progress, openShopSearch } = useInspection(vehicle);
 

@@ -13,7 +13,7 @@ function getStarIcon(starNumber: number, rating: number): IconName {
 }
 
 /** Shows `rating` to the nearest half star. */
-export function StarRating({ rating, size = 15 }: { rating: number; size?: number }): ReactNode {
+export function RatingStars({ rating, size = 15 }: { rating: number; size?: number }): ReactNode {
   const { t } = useLocale();
 
   return (
