@@ -53,7 +53,8 @@ async function startProcesses({ server, app }: (typeof MODES)[keyof typeof MODES
   const { result } = concurrently(
     [
       { name: 'server', command: server, env: serverEnv },
-      { name: 'app', command: `${app} --port ${appPort}`, env: appEnv },
+      // Expo prints its QR code and asks for a device only on a terminal.
+      { name: 'app', command: `${app} --port ${appPort}`, env: appEnv, raw: !isPreview },
     ],
     { killOthersOn: ['failure', 'success'] },
   );

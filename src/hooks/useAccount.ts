@@ -1,7 +1,19 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useAdapters } from '../contexts/AdaptersContext';
-import { type AccountPatch, deleteAccount, deleteSession, getAccount, updateAccount, type User } from '../services/generated';
+import {
+  type AccountPatch,
+  deleteAccount,
+  deleteSession,
+  getAccount,
+  updateAccount,
+  type User,
+} from '../services/generated';
 import { ignoreRefusal } from '../services/ignoreRefusal';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
 import { endSession, updateSessionUser } from '../services/session';
@@ -37,8 +49,7 @@ export function useUpdateAccount(): UseMutationResult<User, Error, AccountPatch>
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { tokenStorage } = useAdapters();
   return useMutation({
-    mutationFn: () =>
-      ignoreRefusal(deleteSession(), 'unauthenticated'),
+    mutationFn: () => ignoreRefusal(deleteSession(), 'unauthenticated'),
     onSuccess: () => endSession(tokenStorage),
   });
 }

@@ -4,7 +4,11 @@ import { useNow } from '../contexts/ClockContext';
 import type { BookingRequestParams } from '../navigation/types';
 import type { Shop } from '../services/generated';
 import { useUser } from '../stores/sessionStore';
-import { type BookingForm, createBookingDraft, createBookingFormSchema } from '../utils/bookingForm';
+import {
+  type BookingForm,
+  createBookingDraft,
+  createBookingFormSchema,
+} from '../utils/bookingForm';
 import { findCachedCoupon } from './useCoupons';
 import { useSchemaForm } from './useSchemaForm';
 

@@ -1,6 +1,20 @@
-import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { type CalendarDate, type Coupon, type CouponList, getCoupon, searchCoupons, type SearchCouponsData } from '../services/generated';
+import {
+  type CalendarDate,
+  type Coupon,
+  type CouponList,
+  getCoupon,
+  searchCoupons,
+  type SearchCouponsData,
+} from '../services/generated';
 import { cursorPagination, findCachedListItem, queryClient } from '../services/queryClient';
 import { getCouponState } from '../utils/couponValidity';
 import { MAX_RADIUS_KM } from '../utils/searchRadius';
@@ -61,5 +75,8 @@ export function useCoupon(couponId: string | undefined): UseQueryResult<Coupon> 
 
 /** Returns the coupon as `useCoupon` last loaded it, or else as a cached list has it. */
 export function findCachedCoupon(couponId: string): Coupon | undefined {
-  return queryClient.getQueryData<Coupon>(['coupon', couponId]) ?? LIST_KINDS.map((kind) => findCachedListItem<Coupon>([kind], couponId)).find(Boolean);
+  return (
+    queryClient.getQueryData<Coupon>(['coupon', couponId]) ??
+    LIST_KINDS.map((kind) => findCachedListItem<Coupon>([kind], couponId)).find(Boolean)
+  );
 }

@@ -18,4 +18,3 @@ export function useCreateBooking(): UseMutationResult<Booking, Error, BookingInp
     onSettled: invalidateBookings,
   });
 }
-

@@ -1,6 +1,16 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { type HiddenAuthor, hideAuthor, listHiddenAuthors, unhideAuthor } from '../services/generated';
+import {
+  type HiddenAuthor,
+  hideAuthor,
+  listHiddenAuthors,
+  unhideAuthor,
+} from '../services/generated';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
 import { showSubmitErrorToast, showSuccessToast } from '../utils/toast';
 import { useAccountQueryKey } from './useAccountQueryKey';

@@ -1,6 +1,18 @@
-import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
-import { listNotifications, markNotificationsRead, type NotificationList, type NotificationSelection } from '../services/generated';
+import {
+  listNotifications,
+  markNotificationsRead,
+  type NotificationList,
+  type NotificationSelection,
+} from '../services/generated';
 import { ACCOUNT_SCOPE, cursorPagination, queryClient } from '../services/queryClient';
 import { useUser } from '../stores/sessionStore';
 import { useAccountQueryKey } from './useAccountQueryKey';
@@ -32,4 +44,3 @@ export function useMarkNotificationsRead(): UseMutationResult<void, Error, Notif
       void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, 'notifications'] }),
   });
 }
-

@@ -1,4 +1,3 @@
-
 import { navigationRef } from '../navigation/navigationRef';
 import type { PushData } from '../services/generated';
 import { useMarkNotificationsRead } from './useNotifications';
@@ -13,4 +12,3 @@ export function useOpenNotification(): (notification: PushData) => void {
     else navigationRef.navigate(kind === 'inspection_reminder' ? 'MyVehicles' : 'Notifications');
   };
 }
-

@@ -22,9 +22,7 @@ export function useReminderSettings(): ReminderSettings {
   const selectedLeadDays = settings?.reminderLeadDays ?? [];
 
   function saveSettings(remindersEnabled: boolean, reminderLeadDays: LeadDays[]): void {
-    accountUpdate
-      .mutateAsync({ remindersEnabled, reminderLeadDays })
-      .catch(showSubmitErrorToast);
+    accountUpdate.mutateAsync({ remindersEnabled, reminderLeadDays }).catch(showSubmitErrorToast);
   }
 
   return {

@@ -20,6 +20,6 @@ export function useRequestAgain(booking: Booking): (() => void) | undefined {
   // A completed visit has used its coupon and dealt with its note.
   if (stage === 'completed') return () => startBooking(job);
   const canReuseCoupon = coupon && getCouponState(coupon, toJapanDate(now)) !== 'ended';
-const couponId = canReuseCoupon ? booking.couponId : undefined;
+  const couponId = canReuseCoupon ? booking.couponId : undefined;
   return () => startBooking({ ...job, couponId, note: booking.note });
 }

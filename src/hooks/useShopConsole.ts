@@ -1,6 +1,29 @@
-import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
-import { type Coupon, type CouponInput, type CouponList, type CouponState, createCoupon, createWorkRecord, deleteWorkRecord, getCoupon, listShopCoupons, type Shop, type ShopInput, updateCoupon, updateShop, updateWorkRecord, type WorkRecord, type WorkRecordInput } from '../services/generated';
+import {
+  type Coupon,
+  type CouponInput,
+  type CouponList,
+  type CouponState,
+  createCoupon,
+  createWorkRecord,
+  deleteWorkRecord,
+  getCoupon,
+  listShopCoupons,
+  type Shop,
+  type ShopInput,
+  updateCoupon,
+  updateShop,
+  updateWorkRecord,
+  type WorkRecord,
+  type WorkRecordInput,
+} from '../services/generated';
 import { zCouponInput } from '../services/generated/zod.gen';
 import { ignoreRefusal } from '../services/ignoreRefusal';
 import { cursorPagination, queryClient } from '../services/queryClient';
@@ -11,9 +34,10 @@ function useShopMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> {
   return useMutation({
- mutationFn,
- // A request that timed out may still have been applied.
- onSettled: () => void queryClient.invalidateQueries() });
+    mutationFn,
+    // A request that timed out may still have been applied.
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
 }
 
 export function useShopCoupons(

@@ -22,7 +22,8 @@ export function useStartBooking(): BookingEntry {
       (!service || shop.purposes.includes(service)),
     startBooking(request) {
       if (user) navigation.navigate('BookingRequest', request);
-      else navigation.navigate('SignIn', { bookingRequest: request });
+      else
+        navigation.navigate('SignIn', { nextRoute: { name: 'BookingRequest', params: request } });
     },
   };
 }

@@ -1,6 +1,18 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { deleteVehicle, listVehicles, saveVehicle, type Vehicle, type VehicleInput } from '../services/generated';
+import {
+  deleteVehicle,
+  listVehicles,
+  saveVehicle,
+  type Vehicle,
+  type VehicleInput,
+} from '../services/generated';
 import { ignoreRefusal } from '../services/ignoreRefusal';
 import { ACCOUNT_SCOPE, queryClient } from '../services/queryClient';
 import { useUser } from '../stores/sessionStore';
@@ -28,7 +40,7 @@ function useVehicleListUpdate(): (vehicleId: string, replacement?: Vehicle) => v
         .concat(replacement ?? [])
         .sort((first, second) => first.inspectionDue.localeCompare(second.inspectionDue)),
     );
-    };
+  };
 }
 
 /** Runs after a failure too, because a request that timed out may still have been applied. */
@@ -50,8 +62,7 @@ export function useDeleteVehicle(vehicleId: string): UseMutationResult<void, Err
   const updateList = useVehicleListUpdate();
 
   return useMutation({
-    mutationFn: () =>
-      ignoreRefusal(deleteVehicle({ path: { id: vehicleId } }), 'not_found'),
+    mutationFn: () => ignoreRefusal(deleteVehicle({ path: { id: vehicleId } }), 'not_found'),
     onSuccess: () => updateList(vehicleId),
     onSettled: invalidateVehicles,
   });

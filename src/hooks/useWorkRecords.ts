@@ -1,6 +1,21 @@
-import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { getPriceStatistics, getWorkRecord, type PriceStatistics, searchWorkRecords, type SearchWorkRecordsData, type WorkRecord, type WorkRecordList } from '../services/generated';
+import {
+  getPriceStatistics,
+  getWorkRecord,
+  type PriceStatistics,
+  searchWorkRecords,
+  type SearchWorkRecordsData,
+  type WorkRecord,
+  type WorkRecordList,
+} from '../services/generated';
 import { cursorPagination, findCachedListItem, queryClient } from '../services/queryClient';
 import { useSearchStore } from '../stores/searchStore';
 import { MAX_RADIUS_KM } from '../utils/searchRadius';

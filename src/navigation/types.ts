@@ -3,9 +3,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BookingInput, CalendarDate, CouponState } from '../services/generated';
 
-/** The shop to book, and the fields to prefill. */
-export type BookingRequestParams = Pick<BookingInput, 'shopId'> &
-  Partial<Pick<BookingInput, 'service' | 'category' | 'couponId' | 'vehicleId' | 'note'>>;
+export type BookingPrefill = Partial<
+  Pick<BookingInput, 'service' | 'category' | 'couponId' | 'vehicleId' | 'note'>
+>;
+export type BookingRequestParams = BookingPrefill & { shopId: string };
 
 /** The screen that replaces the sign-in screen once the user is signed in. */
 export interface NextRoute {
@@ -36,9 +37,7 @@ export type StackParamList = {
   CouponDetail: { couponId: string };
   Articles: undefined;
   ArticleReader: { articleId: string };
-  SignIn:
-    | { nextRoute?: NextRoute; bookingRequest?: BookingRequestParams; shouldAddVehicle?: boolean }
-    | undefined;
+  SignIn: { nextRoute: NextRoute } | undefined;
   LegalDocument: { document: 'terms' | 'privacy' | 'credits' };
   Notifications: undefined;
   NotificationSettings: undefined;

@@ -19,4 +19,3 @@ test("the categories of a request are the shop's, the prefilled one and other", 
 test('a prefilled category of another service is not offered', () => {
   expect(listRequestCategories(sampleShop, 'parts_install', 'engine')).not.toContain('engine');
 });
-

@@ -1,11 +1,16 @@
-
-import type { Booking, BookingStatus, Purpose, Shop, WorkCategory } from '../services/generated';
+import type {
+  Booking,
+  BookingStatus,
+  Purpose,
+  Shop,
+  Vehicle,
+  WorkCategory,
+} from '../services/generated';
 import { hasSlotPassed } from './bookingSlots';
-import { ALL_PART_CATEGORIES, ALL_REPAIR_TYPES, getCategoryPurpose } from './workTypes';
+import { ALL_PART_CATEGORIES, ALL_REPAIR_TYPES } from './workTypes';
 
 /** `expired` is a `requested` booking whose preferred slots have all passed. */
 export type BookingStage = BookingStatus | 'expired';
-
 
 export function getBookingStage(booking: Booking, now: Date): BookingStage {
   const hasExpired =
@@ -32,9 +37,22 @@ export function listRequestCategories(
   );
 }
 
-/** Returns the job to request for `category`. `other` can be a part or a repair, so it names none. */
-export function toBookingJob(category: WorkCategory): { service?: Purpose; category?: WorkCategory } {
-  return category === 'other' ? {} : { service: getCategoryPurpose(category), category };
+/**
+ * Prefers a newly added vehicle, then the selected one, then the only one or, for an inspection,
+ * the one that is due first. `vehicles` is sorted by due date.
+ */
+export function suggestVehicle(
+  vehicles: Vehicle[],
+  previousVehicles: Vehicle[],
+  selectedId: string,
+  service: Purpose | undefined,
+): Vehicle | undefined {
+  const addedVehicle = vehicles.find(({ id }) =>
+    previousVehicles.every((previous) => previous.id !== id),
+  );
+  const defaultVehicle =
+    vehicles.length === 1 || service === 'inspection' ? vehicles[0] : undefined;
+  return addedVehicle ?? vehicles.find(({ id }) => id === selectedId) ?? defaultVehicle;
 }
 
 /** Ignores the 24-hour limit: the server applies it, and the app shows the refusal. */
@@ -49,4 +67,3 @@ export function canCompleteBooking({ status, confirmedSlot }: Booking, now: Date
 export function canReviewBooking({ status, reviewRating }: Booking): boolean {
   return status === 'completed' && reviewRating === undefined;
 }
-

@@ -1,5 +1,11 @@
 import { SAMPLE_TIME, sampleCoupon, sampleShop } from '../../dev/stub/samples';
-import { findSlotProblem, isCouponValidOnSlot, listBookableDates, listBookableSlots, suggestSlotDate } from './bookingSlots';
+import {
+  findSlotProblem,
+  isCouponValidOnSlot,
+  listBookableDates,
+  listBookableSlots,
+  suggestSlotDate,
+} from './bookingSlots';
 import { formatJapanTime } from './japanTime';
 
 const now = new Date(SAMPLE_TIME);
@@ -62,7 +68,9 @@ test('a slot at the current time has passed', () => {
 test("only the first slot must be inside the coupon's validity", () => {
   const slots = ['2027-04-01T01:00:00Z', '2027-04-02T01:00:00Z'];
 
-  const problemKinds = slots.map((_, index) => findSlotProblem(slots, index, now, sampleCoupon)?.kind);
+  const problemKinds = slots.map(
+    (_, index) => findSlotProblem(slots, index, now, sampleCoupon)?.kind,
+  );
 
   expect(problemKinds).toEqual(['outsideCoupon', undefined]);
 });
@@ -70,10 +78,20 @@ test("only the first slot must be inside the coupon's validity", () => {
 test.each([
   ['no coupon', '2027-01-10', undefined],
   ['a coupon that ends today', '2027-01-09', { ...sampleCoupon, validTo: '2027-01-09' }],
-  ['a coupon that starts on a closed day', '2027-01-14', { ...sampleCoupon, validFrom: '2027-01-13' }],
-  ['a coupon that starts after 90 days', '2027-01-10', { validFrom: '2027-05-01', validTo: '2027-05-31' }],
+  [
+    'a coupon that starts on a closed day',
+    '2027-01-14',
+    { ...sampleCoupon, validFrom: '2027-01-13' },
+  ],
+  [
+    'a coupon that starts after 90 days',
+    '2027-01-10',
+    { validFrom: '2027-05-01', validTo: '2027-05-31' },
+  ],
 ])('with %s, the suggested date is %s', (_, expectedDate, coupon) => {
-  expect(suggestSlotDate(listBookableDates(sampleShop, now), '2027-01-09', coupon)).toBe(expectedDate);
+  expect(suggestSlotDate(listBookableDates(sampleShop, now), '2027-01-09', coupon)).toBe(
+    expectedDate,
+  );
 });
 
 test.each([

@@ -23,8 +23,6 @@ export function findSlotIndex(slots: string[], slot: string): number {
   return slots.findIndex((candidate) => Date.parse(candidate) === Date.parse(slot));
 }
 
-
-
 function isCouponValidOnDate(coupon: CouponOffer, date: CalendarDate): boolean {
   return coupon.validFrom <= date && date <= coupon.validTo;
 }
@@ -53,10 +51,7 @@ export function findSlotProblem(
 }
 
 /** A shop that has not entered its weekly hours offers the default range on every weekday. */
-function getBookableHours(
-  schedule: ShopSchedule,
-  date: CalendarDate,
-): TimeRange | undefined {
+function getBookableHours(schedule: ShopSchedule, date: CalendarDate): TimeRange | undefined {
   if (schedule.weeklyHours.length > 0) return getHoursOnDate(schedule, date);
   return schedule.closedDates.includes(date) ? undefined : DEFAULT_TIME_RANGE;
 }

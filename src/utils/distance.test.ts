@@ -13,4 +13,3 @@ test.each([
 ])('%d km is shown as %s', (distanceKm, expected) => {
   expect(formatDistanceKm(distanceKm)).toBe(expected);
 });
-

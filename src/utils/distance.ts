@@ -21,4 +21,3 @@ export function calculateDistanceKm(from: Position, to: Position): number {
 export function formatDistanceKm(distanceKm: number): string {
   return `${distanceKm < 9.95 ? distanceKm.toFixed(1) : Math.round(distanceKm)} km`;
 }
-

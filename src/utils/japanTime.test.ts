@@ -28,3 +28,7 @@ test("day arithmetic ignores the phone's daylight saving change", () => {
   expect(addCalendarDays('2027-03-13', 3)).toBe('2027-03-16');
   expect(countDaysBetween('2027-03-13', '2027-03-16')).toBe(3);
 });
+
+test('a time that daylight saving skips in Los Angeles is formatted unchanged', () => {
+  expect(formatJapanTime('2027-03-13T17:30:00Z', 'time', 'en')).toBe('2:30');
+});

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import { millisecondsInDay } from 'date-fns/constants';
 import { enUS } from 'date-fns/locale/en-US';
@@ -7,6 +8,7 @@ import type { CalendarDate, Language } from '../services/generated';
 
 /** An offset, because a named zone goes through Intl, which is unreliable on Hermes. */
 const JAPAN_OFFSET = '+09:00';
+const JAPAN_OFFSET_HOURS = 9;
 
 const DATE_PATTERNS = {
   time: { en: 'H:mm', ja: 'H:mm' },
@@ -52,7 +54,10 @@ export function formatJapanTime(
   language: Language,
 ): string {
   const instant = typeof value === 'string' && !value.includes('T') ? toJapanInstant(value) : value;
-  return formatInTimeZone(instant, JAPAN_OFFSET, DATE_PATTERNS[style][language], {
+  // formatInTimeZone adds an hour to a time that the phone's zone skips for daylight saving.
+  const hour = addHours(instant, JAPAN_OFFSET_HOURS).getUTCHours();
+  const pattern = DATE_PATTERNS[style][language].replace('H', String(hour));
+  return formatInTimeZone(instant, JAPAN_OFFSET, pattern, {
     locale: language === 'ja' ? ja : enUS,
   });
 }

@@ -8,7 +8,6 @@ export function getWiderRadiusKm(radiusKm: number): number | undefined {
   return RADIUS_STEPS_KM.find((stepKm) => stepKm > radiusKm && stepKm >= DEFAULT_RADIUS_KM);
 }
 
-
 /**
  * Returns `radiusKm` if it includes one of `distancesKm`, and otherwise the smallest step that does.
  * When no step does, it returns `radiusKm`.

@@ -20,7 +20,9 @@ export function getMostFrequentTimeRange(weeklyHours: OpeningHours[]): TimeRange
 }
 
 export function hasUniformHours(weeklyHours: OpeningHours[]): boolean {
-  return countDaysWithRange(weeklyHours, getMostFrequentTimeRange(weeklyHours)) === weeklyHours.length;
+  return (
+    countDaysWithRange(weeklyHours, getMostFrequentTimeRange(weeklyHours)) === weeklyHours.length
+  );
 }
 
 /** Returns a week that is open on exactly `weekdays`. A newly opened day gets the usual range. */
@@ -32,7 +34,8 @@ export function setOpenWeekdays(
   return [...weekdays]
     .sort((first, second) => first - second)
     .map(
-      (weekday) => weeklyHours.find((day) => day.weekday === weekday) ?? { weekday, ...mostFrequentRange },
+      (weekday) =>
+        weeklyHours.find((day) => day.weekday === weekday) ?? { weekday, ...mostFrequentRange },
     );
 }
 

@@ -2,11 +2,12 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Booking, CalendarDate, WorkRecord } from '../services/generated';
-import { zCarName, zWorkCategory, zWorkRecordInput, zYen } from '../services/generated/zod.gen';
+import { zCarName, zWorkRecordInput, zYen } from '../services/generated/zod.gen';
 import { yenTextSchema } from './amounts';
 import { pickCarName } from './carCatalog';
 import { toJapanDate } from './japanTime';
 import { photoDraftsSchema, toPhotoDrafts } from './photoDrafts';
+import { getPurposeCategory } from './workTypes';
 
 const { shape } = zWorkRecordInput;
 
@@ -49,7 +50,7 @@ export function createDraftFromBooking(booking: Booking, title: string): WorkRec
     ...createWorkRecordDraft(toJapanDate(booking.confirmedSlot ?? booking.updatedAt)),
     title,
     car: pickCarName(booking.vehicle),
-    category: booking.category ?? zWorkCategory.safeParse(booking.service).data,
+    category: booking.category ?? getPurposeCategory(booking.service),
   };
 }
 

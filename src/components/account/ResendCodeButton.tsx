@@ -25,10 +25,7 @@ export function ResendCodeButton({ email, onCodeSent }: ResendCodeButtonProps): 
   const secondsLeft = useCountdown(RESEND_DELAY_SECONDS);
 
   function requestCode(): void {
-    codeRequest.mutate(
-      { email },
-      { onSuccess: onCodeSent, onError: showSubmitErrorToast },
-    );
+    codeRequest.mutate({ email }, { onSuccess: onCodeSent, onError: showSubmitErrorToast });
   }
 
   return (

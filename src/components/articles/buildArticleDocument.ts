@@ -1,5 +1,4 @@
 import type { Locale } from '../../hooks/useLocale';
-import { resolveApiUrl } from '../../services/apiClient';
 import type { Article } from '../../services/generated';
 import { radii, spacing, type Theme } from '../../theme';
 import { formatArticleMetadata } from './formatArticleMetadata';
@@ -46,7 +45,7 @@ function buildStyleSheet({ colors, isDark }: Theme): string {
     html { color-scheme: ${isDark ? 'dark' : 'light'}; font: -apple-system-body; }
     body {
       margin: 0;
-      font-family: -apple-system, Roboto, Helvetica, sans-serif;
+      font-family: -apple-system, Roboto, Inter, 'Helvetica Neue', Arial, sans-serif;
       line-height: 1.65;
       overflow-wrap: break-word;
       color: ${colors.text};

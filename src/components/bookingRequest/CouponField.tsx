@@ -16,7 +16,11 @@ import { AddCouponButton, AttachedCoupon } from './CouponStrips';
 
 export function CouponField({ form, shopId }: { form: BookingForm; shopId: string }): ReactNode {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control: form.control, name: 'couponId', rules: { deps: 'preferredSlots' } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'couponId',
+    rules: { deps: 'preferredSlots' },
+  });
   const { value: couponId, onChange } = field;
   const service = useWatch({ control: form.control, name: 'service' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);

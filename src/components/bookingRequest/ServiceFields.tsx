@@ -23,7 +23,11 @@ interface ServiceFieldsProps {
 
 export function ServiceFields({ form, shop, prefilledCategory }: ServiceFieldsProps): ReactNode {
   const { t } = useLocale();
-  const serviceController = useController({ control: form.control, name: 'service', rules: { deps: ['category', 'couponId', 'preferredSlots'] } });
+  const serviceController = useController({
+    control: form.control,
+    name: 'service',
+    rules: { deps: ['category', 'couponId', 'preferredSlots'] },
+  });
   const categoryController = useController({ control: form.control, name: 'category' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const service = serviceController.field.value;

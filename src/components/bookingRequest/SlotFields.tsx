@@ -12,6 +12,7 @@ import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
 import { formatRank } from '../bookings/formatBooking';
 import { PickerField } from '../form/PickerField';
 import { Column } from '../Layout';
+import { DueDateWarning } from './DueDateWarning';
 import { SlotSheet } from './SlotSheet';
 
 interface SlotFieldsProps {
@@ -75,6 +76,7 @@ export function SlotFields({ form, schedule }: SlotFieldsProps): ReactNode {
             onPress={() => setEditedIndex(index)}
           />
           {index > 0 && <CouponValidityWarning coupon={coupon} slot={slot} />}
+          <DueDateWarning form={form} slot={slot} />
         </Column>
       ))}
       <AppText variant="caption" color="textMuted">

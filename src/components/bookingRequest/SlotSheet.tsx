@@ -3,7 +3,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
 import type { CouponOffer } from '../../services/generated';
-import { listBookableDates, listBookableSlots, MAX_ADVANCE_DAYS, suggestSlotDate } from '../../utils/bookingSlots';
+import {
+  listBookableDates,
+  listBookableSlots,
+  MAX_ADVANCE_DAYS,
+  suggestSlotDate,
+} from '../../utils/bookingSlots';
 import { addCalendarDays, toJapanDate } from '../../utils/japanTime';
 import type { ShopSchedule } from '../../utils/openingHours';
 import { CouponValidityWarning } from '../bookings/CouponValidityWarning';
@@ -40,7 +45,9 @@ export function SlotSheet({
   const today = toJapanDate(now);
   const bookableDates = useMemo(() => listBookableDates(schedule, now), [schedule, now]);
   const chosenSlot = slots[editedIndex] || slots.find(Boolean);
-  const [selectedDate, setSelectedDate] = useState(chosenSlot ? toJapanDate(chosenSlot) : suggestSlotDate(bookableDates, today, coupon));
+  const [selectedDate, setSelectedDate] = useState(
+    chosenSlot ? toJapanDate(chosenSlot) : suggestSlotDate(bookableDates, today, coupon),
+  );
   const daySlots = listBookableSlots(schedule, selectedDate, now);
 
   return (

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Vehicle } from '../../services/generated';
 import { radii } from '../../theme';
 import type { BookingForm } from '../../utils/bookingForm';
+import { suggestVehicle } from '../../utils/bookingRules';
 import { Button } from '../Button';
 import { FieldError } from '../form/Field';
 import { Column } from '../Layout';
@@ -21,10 +22,7 @@ export function VehicleField({ form }: { form: BookingForm }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'vehicleId' });
   const { value: selectedId, onChange } = field;
   const addVehicle = (): void => navigation.navigate('VehicleEditor');
-  // Unlike onChange, setValue does not count as unsaved input.
-  useAutomaticSelection(vehiclesQuery.data, selectedId, (vehicleId) =>
-    form.setValue('vehicleId', vehicleId, { shouldValidate: fieldState.invalid }),
-  );
+  useAutomaticSelection(form, vehiclesQuery.data);
 
   return (
     <Column gap="xs">
@@ -60,22 +58,22 @@ export function VehicleField({ form }: { form: BookingForm }): ReactNode {
   );
 }
 
-/** Selects a newly added vehicle or the only one, and clears the selection of a deleted vehicle. */
-function useAutomaticSelection(
-  vehicles: Vehicle[] | undefined,
-  selectedId: string,
-  onSelect: (vehicleId: string) => void,
-): void {
+/** Applies `suggestVehicle` whenever the vehicles or the service change. */
+function useAutomaticSelection(form: BookingForm, vehicles: Vehicle[] | undefined): void {
+  const service = useWatch({ control: form.control, name: 'service' });
   const previousVehicles = useRef(vehicles);
-  const updateSelection = useEffectEvent((current: Vehicle[], previous: Vehicle[]) => {
-    const added = current.find(({ id }) => !previous.some((vehicle) => vehicle.id === id));
-    const kept = current.find(({ id }) => id === selectedId || current.length === 1);
-    const nextId = (added ?? kept)?.id ?? '';
-    if (nextId !== selectedId) onSelect(nextId);
-  });
 
   useEffect(() => {
-    if (vehicles) updateSelection(vehicles, previousVehicles.current ?? vehicles);
+    if (!vehicles) return;
+
+    const selectedId = form.getValues('vehicleId');
+    const vehicleId =
+      suggestVehicle(vehicles, previousVehicles.current ?? vehicles, selectedId, service)?.id ?? '';
     previousVehicles.current = vehicles;
-  }, [vehicles]);
+    if (vehicleId === selectedId) return;
+
+    // Unlike onChange, setValue does not count as unsaved input.
+    form.setValue('vehicleId', vehicleId);
+    form.clearErrors('vehicleId');
+  }, [form, vehicles, service]);
 }

@@ -14,7 +14,6 @@ import { CancelFailureNotice } from './CancelFailureNotice';
 
 /** A row of My bookings, with the most useful next action. */
 export function BookingCard({ booking }: { booking: Booking }): ReactNode {
-  
   const { t } = useLocale();
   const isOnline = useIsOnline();
   const cancellation = useCancelBooking(booking);

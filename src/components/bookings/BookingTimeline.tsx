@@ -6,7 +6,11 @@ import { useLocale } from '../../hooks/useLocale';
 import type { Booking } from '../../services/generated';
 import { createThemedStyles, spacing, type Tone } from '../../theme';
 import { findSlotIndex } from '../../utils/bookingSlots';
-import { type BookingStep, type BookingStepKind, listBookingSteps } from '../../utils/bookingTimeline';
+import {
+  type BookingStep,
+  type BookingStepKind,
+  listBookingSteps,
+} from '../../utils/bookingTimeline';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';

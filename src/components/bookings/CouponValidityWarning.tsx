@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import type { CouponOffer } from '../../services/generated';
 import { isCouponValidOnSlot } from '../../utils/bookingSlots';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { layout, Row } from '../Layout';
+import { SlotWarning } from './SlotWarning';
 
 interface CouponValidityWarningProps {
   coupon: CouponOffer | undefined;
@@ -17,12 +15,5 @@ export function CouponValidityWarning({ coupon, slot }: CouponValidityWarningPro
   const { t } = useLocale();
 
   if (!coupon || !slot || isCouponValidOnSlot(coupon, slot)) return null;
-  return (
-    <Row gap="xs">
-      <Icon name="warning" size={14} color="warning" />
-      <AppText variant="caption" color="warning" style={layout.fill}>
-        {t('bookings.couponNotValid')}
-      </AppText>
-    </Row>
-  );
+  return <SlotWarning message={t('bookings.couponNotValid')} />;
 }

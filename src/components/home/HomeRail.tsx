@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { flattenPages, type Page } from '../../services/queryClient';
 import { radii, spacing } from '../../theme';
 import { LoadFailure } from '../LoadFailure';
@@ -39,6 +40,7 @@ export function HomeRail<Item extends { id: string }>({
 }: HomeRailProps<Item>): ReactNode {
   const { t } = useLocale();
   const isOnline = useIsOnline();
+  const openSearch = useOpenSearch();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = Math.min(cardWidth * Math.max(1, fontScale), windowWidth * MAX_CARD_WIDTH_RATIO);
   const items = flattenPages(query.data).slice(0, MAX_ITEM_COUNT);
@@ -47,7 +49,14 @@ export function HomeRail<Item extends { id: string }>({
     return emptyMessage ? (
       <>
         <SectionHeader title={title} />
-        <Notice tone="neutral" message={emptyMessage} />
+        <Notice
+          tone="neutral"
+          message={emptyMessage}
+          action={{
+            label: t('vehicles.findShop'),
+            onPress: () => openSearch({ segment: 'shops', shopJob: {} }),
+          }}
+        />
       </>
     ) : null;
   }

@@ -8,7 +8,6 @@ import { IconButton } from '../IconButton';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
-
 export function CallCustomerButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLocale();
   const { dialPhone } = useLinks();

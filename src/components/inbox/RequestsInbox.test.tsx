@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createPage, sampleBooking, sampleCoupon, sampleStaff } from '../../../dev/stub/samples';
 import { completedBooking, confirmedBooking } from '../../../test/bookingSamples';
-import { adapters, advanceTime, api, fillField, launchApp, pressButton, pressRadio, setOnline } from '../../../test/testApp';
+import {
+  adapters,
+  advanceTime,
+  api,
+  fillField,
+  launchApp,
+  pressButton,
+  pressRadio,
+  setOnline,
+} from '../../../test/testApp';
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const getSentPatches = () => api.getRequests('PATCH /bookings/{id}').map(({ body }) => body);
@@ -135,6 +144,15 @@ test('a request cannot be answered offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
+});
+
+test('the unopened Confirmed view shows its bookings offline', async () => {
+  await openInbox(confirmedBooking);
+  await setOnline(false);
+
+  await pressRadio('Confirmed');
+
+  expect(await screen.findByText('Sun, Jan 17 · 14:00')).toBeVisible();
 });
 
 test('the call button dials the customer', async () => {

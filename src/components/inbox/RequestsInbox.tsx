@@ -23,7 +23,13 @@ function renderBooking({ item, index }: { item: Booking; index: number }): React
 export function RequestsInbox({ shopId }: { shopId: string }): ReactNode {
   const { t } = useLocale();
   const [selectedView, setSelectedView] = useState<InboxView>('new');
-  const bookingsQuery = useBookings(selectedView, shopId);
+  // Every view is loaded, so that each one is stored for offline use.
+  const queries = {
+    new: useBookings('new', shopId),
+    confirmed: useBookings('confirmed', shopId),
+    closed: useBookings('closed', shopId),
+  };
+  const bookingsQuery = queries[selectedView];
   const countsQuery = useBookingCounts();
 
   function formatViewLabel(view: InboxView): string {
@@ -40,8 +46,8 @@ export function RequestsInbox({ shopId }: { shopId: string }): ReactNode {
   const inboxQuery = { ...bookingsQuery, refetch: refetchInbox };
 
   return (
-<Screen query={inboxQuery}>
-<PagedList
+    <Screen query={inboxQuery}>
+      <PagedList
         key={selectedView}
         query={inboxQuery}
         renderItem={renderBooking}

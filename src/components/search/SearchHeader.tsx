@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
+import { getSegmentChanges } from '../../stores/searchSegments';
 import { type SearchSegment, updateSearch, useSearchStore } from '../../stores/searchStore';
 import { spacing } from '../../theme';
 import { ChipRail } from '../Chip';
@@ -16,16 +17,16 @@ export function SearchHeader({
   children,
 }: PropsWithChildren<{ searchBar: ReactNode }>): ReactNode {
   const { t } = useLocale();
-  const selectedSegment = useSearchStore((state) => state.segment);
+  const search = useSearchStore();
 
   return (
     <PageHeader style={styles.header}>
       {searchBar}
       <SegmentedControl
         values={SEGMENTS}
-        selectedValue={selectedSegment}
+        selectedValue={search.segment}
         getLabel={(segment) => t(`shops.segments.${segment}`)}
-        onChange={(segment) => updateSearch({ segment })}
+        onChange={(segment) => updateSearch(getSegmentChanges(search, segment))}
       />
       <ChipRail>{children}</ChipRail>
     </PageHeader>

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useLinks } from '../../hooks/useLinks';
 import { useLocale } from '../../hooks/useLocale';
 import { useStartBooking } from '../../hooks/useStartBooking';
-import type { BookingRequestParams } from '../../navigation/types';
+import type { BookingPrefill } from '../../navigation/types';
 import type { ShopSummary } from '../../services/generated';
 import { Button } from '../Button';
 import { layout, Row } from '../Layout';
 
 interface BookOrCallButtonProps {
   shop: ShopSummary;
-  prefill: Omit<BookingRequestParams, 'shopId'>;
+  prefill: BookingPrefill;
   bookLabel: string;
   /** Also shows Call beside Book. */
   hasCallButton?: boolean;

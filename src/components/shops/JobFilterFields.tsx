@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
-import { ALL_PART_CATEGORIES, ALL_PURPOSES, ALL_REPAIR_TYPES, type JobFilter } from '../../utils/workTypes';
+import {
+  ALL_PART_CATEGORIES,
+  ALL_PURPOSES,
+  ALL_REPAIR_TYPES,
+  type JobFilter,
+} from '../../utils/workTypes';
 import { OptionalChoiceField } from '../form/OptionalChoiceField';
 import { OtherJobNote } from './OtherJobNote';
 

@@ -43,7 +43,9 @@ export function RadiusSlider({ radiusKm, onChange }: RadiusSliderProps): ReactNo
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
-        onValueChange={setDraggedRadiusKm}
+        onSlidingStart={setDraggedRadiusKm}
+        // A screen reader changes the value without starting or completing a slide.
+        onValueChange={draggedRadiusKm === undefined ? onChange : setDraggedRadiusKm}
         onSlidingComplete={finishDrag}
         style={styles.slider}
       />

@@ -6,6 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import type { Shop } from '../../services/generated';
 import { useSearchStore } from '../../stores/searchStore';
 import { radii, spacing } from '../../theme';
+import { fromJobFilter } from '../../utils/workTypes';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { formatDiscount } from '../coupons/formatDiscount';
@@ -25,11 +26,7 @@ export const ShopCard = memo(function ShopCard({ shop }: { shop: Shop }): ReactN
   ].slice(0, shop.currentDiscount ? 1 : 2);
 
   function openShop(): void {
-    navigation.navigate('ShopDetail', {
-      shopId: shop.id,
-      service: job.purpose,
-      category: job.partCategory ?? job.repairType,
-    });
+    navigation.navigate('ShopDetail', { shopId: shop.id, ...fromJobFilter(job) });
   }
 
   return (

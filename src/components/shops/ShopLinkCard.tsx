@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { StackParamList } from '../../navigation/types';
+import type { BookingPrefill, StackParamList } from '../../navigation/types';
 import type { ShopSummary } from '../../services/generated';
 import { radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -16,19 +16,21 @@ import { ShopRatingLine } from './ShopRatingLine';
 
 interface ShopLinkCardProps extends PropsWithChildren {
   shop: ShopSummary;
+  /** Passed on to a booking that starts from the shop's screen. */
+  prefill?: BookingPrefill;
   /** A button in place of the chevron. */
   accessory?: ReactNode;
 }
 
 /** Names the shop behind a record, coupon or booking, and opens it. */
-export function ShopLinkCard({ shop, accessory, children }: ShopLinkCardProps): ReactNode {
+export function ShopLinkCard({ shop, prefill, accessory, children }: ShopLinkCardProps): ReactNode {
   const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
 
   return (
     <Card style={styles.card}>
       <Row gap="sm">
         <Touchable
-          onPress={() => navigation.push('ShopDetail', { shopId: shop.id })}
+          onPress={() => navigation.push('ShopDetail', { ...prefill, shopId: shop.id })}
           style={[layout.row, styles.link]}
         >
           <Photo url={shop.thumbnailUrl} placeholderSize={24} style={styles.photo} />

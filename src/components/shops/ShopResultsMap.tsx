@@ -45,7 +45,7 @@ export function ShopResultsMap({ query, onShowList }: ShopResultsMapProps): Reac
           <LoadFailure isInline error={query.error} onRetry={query.fetchNextPage} />
         )}
         <OtherJobNote job={shopJob} />
-{selectedShop && <ShopCard shop={selectedShop} />}
+        {selectedShop && <ShopCard shop={selectedShop} />}
         <Row gap="sm" style={styles.buttons}>
           <FloatingButton icon="list" label={t('shops.list')} onPress={onShowList} />
           {query.hasNextPage && (

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { JobFilter } from '../../utils/workTypes';
 
-
 /** Returns the label of the most specific part of `job`. */
 export function formatJobFilter(job: JobFilter, t: TFunction): string {
   const category = job.partCategory ?? job.repairType;

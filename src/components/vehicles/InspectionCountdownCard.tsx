@@ -24,9 +24,18 @@ export function InspectionCountdownCard(): ReactNode {
   const user = useUser();
   const vehiclesQuery = useVehicles();
 
-  if (!user) return <InvitationCard onPress={() => navigation.navigate('SignIn')} />;
+  if (!user)
+    return (
+      <InvitationCard
+        onPress={() => navigation.navigate('SignIn', { nextRoute: { name: 'VehicleEditor' } })}
+      />
+    );
   return (
-    <QueryContent isInline query={vehiclesQuery} skeleton={<SkeletonCards count={1} imageSize={0} />}>
+    <QueryContent
+      isInline
+      query={vehiclesQuery}
+      skeleton={<SkeletonCards count={1} imageSize={0} />}
+    >
       {([vehicle]) =>
         vehicle ? (
           <CountdownCard vehicle={vehicle} />
@@ -60,7 +69,13 @@ function CountdownCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <Chip kind="button" isSelected label={t('vehicles.findShop')} onPress={openShopSearch} />
       </Row>
       <InspectionProgressBar progress={progress} />
-{phase === 'beforeWindow' && (<AppText variant="caption" color="textMuted">{t('vehicles.advice.beforeWindow', { date: formatDate(vehicle.inspectionWindowStart, 'fullDate') })}</AppText>)}
+      {phase === 'beforeWindow' && (
+        <AppText variant="caption" color="textMuted">
+          {t('vehicles.advice.beforeWindow', {
+            date: formatDate(vehicle.inspectionWindowStart, 'fullDate'),
+          })}
+        </AppText>
+      )}
     </Card>
   );
 }

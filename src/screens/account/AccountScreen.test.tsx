@@ -3,7 +3,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sampleOwner, sampleStaff, sampleVehicle } from '../../../dev/stub/samples';
 import { enterCode, requestCode } from '../../../test/accountSteps';
-import { adapters, api, fillField, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
+import {
+  adapters,
+  api,
+  fillField,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  restartApp,
+  setOnline,
+  user,
+} from '../../../test/testApp';
 import { darkColors } from '../../theme';
 
 const openAccount = (account = sampleOwner) => launchApp({ route: 'Account', account });

@@ -1,8 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPage, sampleNotification, sampleOwner, sampleVehicle } from '../../../dev/stub/samples';
+import {
+  createPage,
+  sampleNotification,
+  sampleOwner,
+  sampleVehicle,
+} from '../../../dev/stub/samples';
 import { returnToForeground } from '../../../test/accountSteps';
-import { adapters, advanceTime, api, launchApp, pressButton, setOnline, user } from '../../../test/testApp';
+import {
+  adapters,
+  advanceTime,
+  api,
+  launchApp,
+  pressButton,
+  setOnline,
+  user,
+} from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 describe('the inbox', () => {

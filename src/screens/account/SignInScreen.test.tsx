@@ -2,11 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sampleCoupon, sampleOwner, sampleShop, sampleStaff } from '../../../dev/stub/samples';
 import { enterCode, requestCode } from '../../../test/accountSteps';
-import { adapters, advanceTime, api, launchApp, pressButton, setOnline } from '../../../test/testApp';
+import {
+  adapters,
+  advanceTime,
+  api,
+  launchApp,
+  pressButton,
+  setOnline,
+} from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
-async function openCodeStep({ email = sampleOwner.email, params } = {}) {
-  await launchApp({ route: 'SignIn', params });
+async function openCodeStep(email = sampleOwner.email) {
+  await launchApp({ route: 'SignIn' });
   await requestCode(email);
   await screen.findByText('Check your email');
 }
@@ -36,13 +43,27 @@ test('the session token goes to the token storage', async () => {
 });
 
 test('a guest who tapped Book lands on the form, coupon intact', async () => {
-  const bookingRequest = { shopId: sampleShop.id, couponId: sampleCoupon.id };
-  await openCodeStep({ params: { bookingRequest } });
+  await launchApp({ route: 'CouponDetail', params: { couponId: sampleCoupon.id } });
+  await pressButton('Use in booking');
 
+  await requestCode(sampleOwner.email);
   await enterCode('481203');
 
-  await waitForRoute({ name: 'BookingRequest', params: bookingRequest });
+  await waitForRoute({
+    name: 'BookingRequest',
+    params: { shopId: sampleShop.id, couponId: sampleCoupon.id },
+  });
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).not.toContain('SignIn');
+});
+
+test("a guest who tapped Home's invitation lands on the vehicle form", async () => {
+  await launchApp();
+  await pressButton(/Never miss an inspection/);
+
+  await requestCode(sampleOwner.email);
+  await enterCode('481203');
+
+  expect(await screen.findByRole('heading', { name: 'Add vehicle' })).toBeVisible();
 });
 
 test.each(['４８１２０３', ' 481-203 ', '481203 is your code for 10 minutes'])(
@@ -150,7 +171,7 @@ test.each([
   ['staff are', sampleStaff, 'granted'],
   ['an owner is not', sampleOwner, 'undetermined'],
 ])('%s asked for push permission on sign-in', async (_, account, expectedPermission) => {
-  await openCodeStep({ email: account.email });
+  await openCodeStep(account.email);
 
   await enterCode('481203');
 

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { CodeStep } from '../../components/account/CodeStep';
@@ -8,14 +9,14 @@ import { useUser } from '../../stores/sessionStore';
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>): ReactNode {
   const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
   const isSignedIn = useUser() !== null;
-  const bookingRequest = route.params?.bookingRequest;
+  const nextRoute = route.params?.nextRoute;
 
-  // An effect, because the booking route exists only after the navigator has rendered with a user.
+  // An effect, because a private route exists only after the navigator has rendered with a user.
   useEffect(() => {
     if (!isSignedIn) return;
-    if (bookingRequest) navigation.replace('BookingRequest', bookingRequest);
+    if (nextRoute) navigation.dispatch(StackActions.replace(nextRoute.name, nextRoute.params));
     else navigation.goBack();
-  }, [isSignedIn, bookingRequest, navigation]);
+  }, [isSignedIn, nextRoute, navigation]);
 
   return isCodeSent ? (
     <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { sampleArticle } from '../../../dev/stub/samples';
-import { api, launchApp, openRoute, pressButton, restartApp, setOnline } from '../../../test/testApp';
+import {
+  api,
+  launchApp,
+  openRoute,
+  pressButton,
+  restartApp,
+  setOnline,
+} from '../../../test/testApp';
 import { darkColors } from '../../theme';
 
 const params = { articleId: sampleArticle.id };

@@ -1,8 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { sampleBooking, sampleCoupon, sampleNotification, sampleOwner, sampleReview } from '../../../dev/stub/samples';
+import {
+  sampleBooking,
+  sampleCoupon,
+  sampleNotification,
+  sampleOwner,
+  sampleReview,
+} from '../../../dev/stub/samples';
 import { completedBooking, confirmedBooking, expiredBooking } from '../../../test/bookingSamples';
-import { adapters, api, fillField, launchApp, pressButton, pressRadio } from '../../../test/testApp';
+import {
+  adapters,
+  api,
+  fillField,
+  launchApp,
+  pressButton,
+  pressRadio,
+} from '../../../test/testApp';
 
 function openBooking(booking, route = 'BookingDetail') {
   api.setResponse('GET /bookings/{id}', booking);

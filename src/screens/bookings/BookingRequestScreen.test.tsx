@@ -1,8 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createPage, sampleBooking, sampleCoupon, sampleOwner, sampleShop, sampleStaff, sampleVehicle } from '../../../dev/stub/samples';
+import {
+  createPage,
+  sampleBooking,
+  sampleCoupon,
+  sampleOwner,
+  sampleShop,
+  sampleStaff,
+  sampleVehicle,
+} from '../../../dev/stub/samples';
 import { returnToForeground } from '../../../test/accountSteps';
-import { adapters, advanceTime, api, fillField, launchApp, openRoute, pressButton, pressRadio, setOnline, user } from '../../../test/testApp';
+import {
+  adapters,
+  advanceTime,
+  api,
+  fillField,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  setOnline,
+  user,
+} from '../../../test/testApp';
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient';
 
 const secondVehicle = {
@@ -271,14 +290,37 @@ describe("a first slot outside the coupon's validity", () => {
 
     await detachCoupon();
 
-    await waitFor(() => expect(screen.queryByText(/^The coupon is valid|Check the highlighted fields/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/^The coupon is valid|Check the highlighted fields/)).toBeNull(),
+    );
   });
 });
 
 describe('vehicle, service and coupon', () => {
-  test('of several vehicles, none is selected by itself', async () => {
+  test('of several vehicles, an inspection selects the one that is due first', async () => {
     api.setResponse('GET /vehicles', createPage([sampleVehicle, secondVehicle]));
+
     await openForm();
+
+    expect(await screen.findByRole('radio', { name: /Prius/ })).toBeChecked();
+  });
+
+  test("an inspection slot after the vehicle's due date is flagged", async () => {
+    api.setResponse(
+      'GET /vehicles',
+      createPage([{ ...sampleVehicle, inspectionDue: '2027-01-10' }]),
+    );
+    await openForm();
+    await chooseTimes(['9:00', '10:00']);
+
+    await pressLabels(['Mon, Jan 11', '9:00']);
+
+    expect(screen.getByText(/after.*Jan 10/i)).toBeVisible();
+  });
+
+  test('of several vehicles, a repair selects none', async () => {
+    api.setResponse('GET /vehicles', createPage([sampleVehicle, secondVehicle]));
+    await openForm({ service: 'repair' });
     await screen.findByRole('radio', { name: /Aqua/ });
 
     await pressButton('Send request');

@@ -3,7 +3,15 @@ import { Pressable } from 'react-native';
 
 import { sampleShop, sampleStaff } from '../../../dev/stub/samples';
 import { saveEditor } from '../../../test/consoleSteps';
-import { adapters, api, fillField, launchApp, pressButton, pressRadio, user } from '../../../test/testApp';
+import {
+  adapters,
+  api,
+  fillField,
+  launchApp,
+  pressButton,
+  pressRadio,
+  user,
+} from '../../../test/testApp';
 
 const NEW_POSITION = { lat: 35.7, lng: 139.77 };
 

@@ -1,8 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, sampleBooking, sampleStaff, sampleWorkRecord } from '../../../dev/stub/samples';
+import {
+  createPage,
+  sampleBooking,
+  sampleStaff,
+  sampleWorkRecord,
+} from '../../../dev/stub/samples';
 import { saveEditor } from '../../../test/consoleSteps';
-import { adapters, advanceTime, api, fillField, launchApp, openRoute, pressButton, pressRadio, setOnline } from '../../../test/testApp';
+import {
+  adapters,
+  advanceTime,
+  api,
+  fillField,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  setOnline,
+} from '../../../test/testApp';
 
 const openEditor = (params) =>
   launchApp({ route: 'WorkRecordEditor', params, account: sampleStaff });
@@ -109,7 +124,10 @@ test('Home shows a save that the server applied although its response failed', a
   api.setFault({ kind: 'fail' }, 'PUT /workrecords/{id}');
   await openSampleRecord();
   await fillField('Title', 'Bumper repainted');
-  api.setResponse('GET /workrecords', createPage([{ ...sampleWorkRecord, title: 'Bumper repainted' }]));
+  api.setResponse(
+    'GET /workrecords',
+    createPage([{ ...sampleWorkRecord, title: 'Bumper repainted' }]),
+  );
 
   await pressButton('Save changes');
   await screen.findByText(/Couldn't send/);
@@ -176,7 +194,10 @@ test('a deleted record leaves the list', async () => {
 });
 
 test('deleting a record that a colleague has already deleted succeeds', async () => {
-  api.setFault({ kind: 'refuse', problem: { status: 404, code: 'not_found' } }, 'DELETE /workrecords/{id}');
+  api.setFault(
+    { kind: 'refuse', problem: { status: 404, code: 'not_found' } },
+    'DELETE /workrecords/{id}',
+  );
   await openSampleRecord();
 
   await pressButton('Delete record');

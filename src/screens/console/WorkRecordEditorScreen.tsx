@@ -8,7 +8,11 @@ import { useToday } from '../../hooks/useToday';
 import { useWorkRecord } from '../../hooks/useWorkRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import type { Booking } from '../../services/generated';
-import { createDraftFromBooking, createWorkRecordDraft, toWorkRecordFormValues } from '../../utils/workRecordForm';
+import {
+  createDraftFromBooking,
+  createWorkRecordDraft,
+  toWorkRecordFormValues,
+} from '../../utils/workRecordForm';
 
 export function WorkRecordEditorScreen({ route }: StackScreenProps<'WorkRecordEditor'>): ReactNode {
   const { workRecordId, bookingId } = route.params ?? {};

@@ -19,7 +19,7 @@ import { useCoupon } from '../../hooks/useCoupons';
 import { useCouponValidity } from '../../hooks/useCouponValidity';
 import { useLocale } from '../../hooks/useLocale';
 import { useOpenSearch } from '../../hooks/useOpenSearch';
-import type { StackScreenProps } from '../../navigation/types';
+import type { BookingPrefill, StackScreenProps } from '../../navigation/types';
 import type { Coupon } from '../../services/generated';
 
 export function CouponDetailScreen({ route }: StackScreenProps<'CouponDetail'>): ReactNode {
@@ -39,6 +39,10 @@ export function CouponDetailScreen({ route }: StackScreenProps<'CouponDetail'>):
       )}
     </QueryScreen>
   );
+}
+
+function toBookingPrefill(coupon: Coupon): BookingPrefill {
+  return { service: coupon.purpose, couponId: coupon.id };
 }
 
 function CouponContent({ coupon }: { coupon: Coupon }): ReactNode {
@@ -66,7 +70,10 @@ function CouponContent({ coupon }: { coupon: Coupon }): ReactNode {
           <AppText>{coupon.terms || t('coupons.noTerms')}</AppText>
         </Column>
       </Card>
-      <ShopLinkCard shop={coupon.shop} />
+      <ShopLinkCard
+        shop={coupon.shop}
+        prefill={state === 'ended' ? undefined : toBookingPrefill(coupon)}
+      />
       {coupon.purpose === 'inspection' && <Footnote message={t('workRecords.statutoryFees')} />}
     </ScrollContent>
   );
@@ -88,7 +95,7 @@ function CouponAction({ coupon }: { coupon: Coupon }): ReactNode {
   return (
     <BookOrCallButton
       shop={coupon.shop}
-      prefill={{ service: coupon.purpose, couponId: coupon.id }}
+      prefill={toBookingPrefill(coupon)}
       bookLabel={t('coupons.useInBooking')}
     />
   );

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createPage, sampleCoupon, sampleOwner, sampleShop } from '../../../dev/stub/samples';
-import { advanceTime, api, launchApp, pressButton, pressRadio, setOnline } from '../../../test/testApp';
+import {
+  advanceTime,
+  api,
+  launchApp,
+  pressButton,
+  pressRadio,
+  setOnline,
+} from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -89,6 +96,18 @@ describe('the detail', () => {
     await pressButton('Copy code');
 
     expect(await screen.findByText("Couldn't copy the code.")).toBeOnTheScreen();
+  });
+
+  test("keeps the coupon for a booking from the shop's screen", async () => {
+    await openDetail({}, { account: sampleOwner });
+    await pressButton(/Kanda Motors/);
+
+    await pressButton('Book');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'BookingRequest',
+      params: { couponId: '22' },
+    });
   });
 
   test('starts a booking with the coupon and its service', async () => {

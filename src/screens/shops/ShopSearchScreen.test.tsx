@@ -1,7 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPage, sampleShop } from '../../../dev/stub/samples';
-import { advanceTime, api, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
+import {
+  advanceTime,
+  api,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  restartApp,
+  setOnline,
+  user,
+} from '../../../test/testApp';
 import * as openingHours from '../../utils/openingHours';
 
 const getLastQuery = () => api.getRequests('GET /shops').at(-1).query;
@@ -80,7 +90,10 @@ test('the repair type Other tells the user to phone', async () => {
 });
 
 test('the map also shows the note for Other', async () => {
-  await launchApp({ route: 'Search', search: { shopJob: { purpose: 'repair', repairType: 'other' } } });
+  await launchApp({
+    route: 'Search',
+    search: { shopJob: { purpose: 'repair', repairType: 'other' } },
+  });
 
   await pressButton('Map');
 

@@ -32,7 +32,10 @@ export function VehicleListScreen(): ReactNode {
   );
 
   return (
-    <Screen query={vehiclesQuery} header={<Header title={t('vehicles.title')} action={addButton} />}>
+    <Screen
+      query={vehiclesQuery}
+      header={<Header title={t('vehicles.title')} action={addButton} />}
+    >
       {user ? (
         <ScrollContent isRefreshable>
           <QueryContent query={vehiclesQuery} skeleton={<VehicleListSkeleton />}>

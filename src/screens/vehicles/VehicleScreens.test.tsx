@@ -1,7 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, sampleOwner, sampleVehicle } from '../../../dev/stub/samples';
-import { adapters, api, fillField, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline, user } from '../../../test/testApp';
+import {
+  adapters,
+  api,
+  fillField,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  restartApp,
+  setOnline,
+  user,
+} from '../../../test/testApp';
 
 const openVehicles = () => launchApp({ route: 'Vehicles', account: sampleOwner });
 const listSaveRequests = () => api.getRequests('PUT /vehicles/{id}');
@@ -37,7 +48,11 @@ describe('on Home', () => {
   });
 
   test('the countdown names the first day of a window that has not opened', async () => {
-    const vehicle = { ...sampleVehicle, inspectionDue: '2027-04-30', inspectionWindowStart: '2027-02-28' };
+    const vehicle = {
+      ...sampleVehicle,
+      inspectionDue: '2027-04-30',
+      inspectionWindowStart: '2027-02-28',
+    };
     api.setResponse('GET /vehicles', createPage([vehicle]));
 
     await launchApp({ account: sampleOwner });

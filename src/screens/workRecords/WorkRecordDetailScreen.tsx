@@ -19,7 +19,7 @@ import { useWorkRecord } from '../../hooks/useWorkRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import type { WorkRecord } from '../../services/generated';
 import { spacing } from '../../theme';
-import { toBookingJob } from '../../utils/bookingRules';
+import { toJob } from '../../utils/workTypes';
 
 const PHOTO_HEIGHT = 208;
 
@@ -36,7 +36,7 @@ export function WorkRecordDetailScreen({ route }: StackScreenProps<'WorkRecordDe
           footer={
             <BookOrCallButton
               shop={record.shop}
-              prefill={toBookingJob(record.category)}
+              prefill={toJob(record.category)}
               bookLabel={t('workRecords.bookSimilar')}
             />
           }
@@ -65,7 +65,7 @@ function WorkRecordContent({ record }: { record: WorkRecord }): ReactNode {
         {record.category === 'inspection' && <Footnote message={t('workRecords.statutoryFees')} />}
       </Card>
       {isFullLayout && !!record.description && <AppText selectable>{record.description}</AppText>}
-      <ShopLinkCard shop={record.shop} />
+      <ShopLinkCard shop={record.shop} prefill={toJob(record.category)} />
       <ComparePricesRow record={record} />
     </ScrollContent>
   );

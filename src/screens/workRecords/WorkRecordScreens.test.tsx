@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { cannedResponses } from '../../../dev/stub/cannedResponses';
 import { createPage, sampleOwner, sampleShop, sampleWorkRecord } from '../../../dev/stub/samples';
-import { api, fillField, launchApp, openRoute, pressButton, pressRadio, restartApp, setOnline } from '../../../test/testApp';
+import {
+  api,
+  fillField,
+  launchApp,
+  openRoute,
+  pressButton,
+  pressRadio,
+  restartApp,
+  setOnline,
+} from '../../../test/testApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const TYPICAL_RANGE = '¥18,000 – ¥34,000';

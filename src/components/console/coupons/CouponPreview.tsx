@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useCouponValidity } from '../../../hooks/useCouponValidity';
 import { useLocale } from '../../../hooks/useLocale';
 import type { CouponInput } from '../../../services/generated';
-import { type CouponFormControl, discountSchema } from '../../../utils/couponForm';
+import { parsePercent, parseYen } from '../../../utils/amounts';
+import type { CouponFormControl } from '../../../utils/couponForm';
 import { CouponHero } from '../../coupons/CouponHero';
 import { CouponTicket } from '../../coupons/CouponTicket';
 import { Field } from '../../form/Field';
@@ -13,7 +14,7 @@ interface CouponPreviewProps {
   control: CouponFormControl;
 }
 
-/** Returns the coupon as typed so far, with placeholders for an empty title and an invalid value. */
+/** Returns the coupon as typed so far, with placeholders for an empty title and a non-numeric value. */
 function usePreviewCoupon(control: CouponFormControl): CouponInput {
   const { t } = useLocale();
 
@@ -22,7 +23,7 @@ function usePreviewCoupon(control: CouponFormControl): CouponInput {
     compute: (values) => ({
       ...values,
       title: values.title.trim() || t('console.coupons.previewTitle'),
-      value: discountSchema.safeParse(values).data?.value ?? 0,
+      value: parseYen(values.value) ?? parsePercent(values.value) ?? 0,
     }),
   });
 }

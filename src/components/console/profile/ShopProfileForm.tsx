@@ -8,7 +8,11 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveShopProfile } from '../../../hooks/useShopConsole';
 import { useToday } from '../../../hooks/useToday';
 import type { Shop } from '../../../services/generated';
-import { type ShopProfileFormOutput, shopProfileFormSchema, toShopProfileFormValues } from '../../../utils/shopProfileForm';
+import {
+  type ShopProfileFormOutput,
+  shopProfileFormSchema,
+  toShopProfileFormValues,
+} from '../../../utils/shopProfileForm';
 import { showSuccessToast } from '../../../utils/toast';
 import { FormScreen } from '../../form/FormScreen';
 import { NumberedCard } from '../../NumberedCard';

@@ -6,7 +6,13 @@ import { useLocale } from '../../../hooks/useLocale';
 import type { OpeningHours } from '../../../services/generated';
 import { toggleItem } from '../../../utils/arrays';
 import { WEEKDAYS } from '../../../utils/openingHours';
-import { formatTimeRange, getMostFrequentTimeRange, hasUniformHours, setOpenWeekdays, setTimeRange } from '../../../utils/weeklyHours';
+import {
+  formatTimeRange,
+  getMostFrequentTimeRange,
+  hasUniformHours,
+  setOpenWeekdays,
+  setTimeRange,
+} from '../../../utils/weeklyHours';
 import { AppText } from '../../AppText';
 import { Field } from '../../form/Field';
 import { Column, Row } from '../../Layout';
