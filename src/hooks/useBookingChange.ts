@@ -31,6 +31,8 @@ export function useBookingChange(bookingId: string): BookingChange {
     onSuccess(booking) {
       updateCachedBooking(booking);
       showSuccessToast(t(`bookings.toasts.${booking.status}`));
+      // The detail of a completed booking offers to post a work record.
+      if (booking.status === 'completed') navigation.navigate('BookingDetail', { bookingId });
     },
     onError(error) {
       if (!isStatusConflict(error)) return;

@@ -38,6 +38,6 @@ export function useAuthorVisibilityChange(
         void queryClient.invalidateQueries({ queryKey: [ACCOUNT_SCOPE, kind] });
       }
     },
-    onError: showSubmitErrorToast,
+    onError: (error) => showSubmitErrorToast(error),
   });
 }

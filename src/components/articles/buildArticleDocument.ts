@@ -1,4 +1,5 @@
 import type { Locale } from '../../hooks/useLocale';
+import { resolveApiUrl } from '../../services/apiClient';
 import type { Article } from '../../services/generated';
 import { radii, spacing, type Theme } from '../../theme';
 import { formatArticleMetadata } from './formatArticleMetadata';

@@ -186,6 +186,15 @@ test('Mark completed completes a booking whose slot has passed', async () => {
   expect(getSentPatches()).toEqual([{ status: 'completed' }]);
 });
 
+test('Mark completed leads to Post a work record', async () => {
+  await openInbox({ ...completedBooking, status: 'confirmed' });
+  api.setResponse('GET /bookings/{id}', completedBooking);
+
+  await pressButton('Mark completed');
+
+  expect(await screen.findByRole('button', { name: 'Post a work record' })).toBeVisible();
+});
+
 test('a completed booking offers staff a work record and no review', async () => {
   await openInbox(completedBooking);
 

@@ -33,7 +33,7 @@ export function RadiusSlider({ radiusKm, onChange }: RadiusSliderProps): ReactNo
         </AppText>
       </Row>
       <Slider
-        aria-label={t('shops.radius')}
+        accessibilityLabel={t('shops.radius')}
         aria-valuenow={radiusKm}
         value={radiusKm}
         minimumValue={MIN_RADIUS_KM}

@@ -5,6 +5,7 @@ import { DeleteButton } from '../../components/form/DeleteButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { StateMessage } from '../../components/StateMessage';
 import { VehicleForm } from '../../components/vehicles/VehicleForm';
 import { useLocale } from '../../hooks/useLocale';
@@ -50,7 +51,9 @@ function SavedVehicleEditor({
   if (!vehicle) {
     return (
       <Screen header={<NavigationHeader title={t('vehicles.edit')} />}>
-        <StateMessage icon="car-sport-outline" title={t('vehicles.notFound')} />
+        <ScrollContent>
+          <StateMessage icon="car-sport-outline" title={t('vehicles.notFound')} />
+        </ScrollContent>
       </Screen>
     );
   }

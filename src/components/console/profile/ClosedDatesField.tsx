@@ -53,7 +53,7 @@ export function ClosedDatesField({ value, onChange, error }: ClosedDatesFieldPro
       {isSheetOpen && (
         <Sheet
           title={t('console.hours.closedDates')}
-          footer={<Button label={t('console.done')} onPress={() => setIsSheetOpen(false)} />}
+          footer={<Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />}
           onClose={() => setIsSheetOpen(false)}
         >
           <MonthCalendar minDate={today} selectedDates={value} onSelect={toggleDate} />

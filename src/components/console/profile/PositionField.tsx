@@ -77,7 +77,7 @@ export function PositionField({ value, onChange, error }: PositionFieldProps): R
           isCompact
           variant={isEditing ? 'primary' : 'outline'}
           icon={isEditing ? 'checkmark' : 'location'}
-          label={t(isEditing ? 'console.done' : 'console.position.movePin')}
+          label={t(isEditing ? 'common.done' : 'console.position.movePin')}
           onPress={toggleEditing}
           style={styles.button}
         />
