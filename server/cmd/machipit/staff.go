@@ -47,11 +47,11 @@ It applies at once, also on a phone that is already signed in.`,
 		Args:    cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return changeStaff(command, arguments[0], func(service *staff.Service, email string) error {
-				employer, err := service.Add(command.Context(), email, shopID)
+				staffShop, err := service.Add(command.Context(), email, shopID)
 				if err != nil {
 					return err
 				}
-				fmt.Fprintf(command.OutOrStdout(), "%s is staff of shop %s, %q.\n", email, employer.ID, employer.Name)
+				fmt.Fprintf(command.OutOrStdout(), "%s is staff of shop %s, %q.\n", email, staffShop.ID, staffShop.Name)
 				return nil
 			})
 		},
@@ -70,12 +70,12 @@ It applies at once, also on a phone that is already signed in.`,
 		Args: cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			return changeStaff(command, arguments[0], func(service *staff.Service, email string) error {
-				employer, err := service.Remove(command.Context(), email)
+				staffShop, err := service.Remove(command.Context(), email)
 				if err != nil {
 					return err
 				}
-				fmt.Fprintf(command.OutOrStdout(), "%s is no longer staff of shop %s, %q.\n", email, employer.ID, employer.Name)
-				if !employer.HasStaff {
+				fmt.Fprintf(command.OutOrStdout(), "%s is no longer staff of shop %s, %q.\n", email, staffShop.ID, staffShop.Name)
+				if !staffShop.HasStaff {
 					fmt.Fprintln(command.OutOrStdout(), "The shop has no staff left: it takes no new bookings, and nobody can answer its open ones.")
 				}
 				return nil

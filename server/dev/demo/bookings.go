@@ -35,7 +35,7 @@ type bookingTemplate struct {
 }
 
 // addBookingEvents adds the request and each later step. A shop answers on its next open day, and confirms the second slot.
-func (s *seeder) addBookingEvents(past *history, template bookingTemplate, customer account.User, vehicleID uuid.UUID) error {
+func (s *seeder) addBookingEvents(replay *history, template bookingTemplate, customer account.User, vehicleID uuid.UUID) error {
 	target := s.getShop(template.ShopName)
 	request, err := s.buildRequest(template, target, customer, vehicleID)
 	if err != nil {
@@ -46,13 +46,13 @@ func (s *seeder) addBookingEvents(past *history, template bookingTemplate, custo
 	confirmedSlot := request.PreferredSlots[1]
 
 	var created booking.Booking
-	past.addEvent(requestedAt, func(ctx context.Context) (err error) {
-		created, err = past.bookings.Create(ctx, customer.ID, request)
+	replay.addEvent(requestedAt, func(ctx context.Context) (err error) {
+		created, err = replay.bookings.Create(ctx, customer.ID, request)
 		return err
 	})
 	addChange := func(occursAt time.Time, actor account.User, change booking.Change) {
-		past.addEvent(occursAt, func(ctx context.Context) error {
-			_, err := past.bookings.Update(ctx, actor, created.ID, change)
+		replay.addEvent(occursAt, func(ctx context.Context) error {
+			_, err := replay.bookings.Update(ctx, actor, created.ID, change)
 			return err
 		})
 	}
@@ -69,8 +69,8 @@ func (s *seeder) addBookingEvents(past *history, template bookingTemplate, custo
 		addChange(confirmedSlot.Add(2*time.Hour), *target.staff, booking.Change{Status: booking.Completed})
 	}
 	if template.ReviewText != "" {
-		past.addEvent(confirmedSlot.Add(6*time.Hour), func(ctx context.Context) error {
-			_, err := past.reviews.Create(ctx, customer.ID, created.ID, template.ReviewRating, template.ReviewText)
+		replay.addEvent(confirmedSlot.Add(6*time.Hour), func(ctx context.Context) error {
+			_, err := replay.reviews.Create(ctx, customer.ID, created.ID, template.ReviewRating, template.ReviewText)
 			return err
 		})
 	}

@@ -34,23 +34,23 @@ type vehicleTemplate struct {
 }
 
 func (s *seeder) insertCustomers(ctx context.Context) error {
-	past := newHistory(s.tx, *s.services.Notifications)
+	replay := newHistory(s.tx, *s.services.Notifications)
 	startedAt := s.today.AddDays(-historyDayCount).In(clock.Japan)
 	for _, template := range s.data.customers {
-		if err := s.addCustomerEvents(past, template, startedAt); err != nil {
+		if err := s.addCustomerEvents(replay, template, startedAt); err != nil {
 			return fmt.Errorf("customer %s: %w", template.Email, err)
 		}
 	}
 	for sweptAt := startedAt.Add(9 * time.Hour); sweptAt.Before(s.now); sweptAt = sweptAt.Add(day) {
-		past.addEvent(sweptAt, past.reminders.SendDue)
+		replay.addEvent(sweptAt, replay.reminders.SendDue)
 	}
-	if err := past.replayEvents(ctx); err != nil {
+	if err := replay.replayEvents(ctx); err != nil {
 		return err
 	}
 	return s.tx.Model(&notification.Notification{}).Where("created_at < ?", s.now.Add(-unreadPeriod)).Update("read", true).Error
 }
 
-func (s *seeder) addCustomerEvents(past *history, template customerTemplate, signedUpAt time.Time) error {
+func (s *seeder) addCustomerEvents(replay *history, template customerTemplate, signedUpAt time.Time) error {
 	var customer account.User
 	// The staff login already has a row.
 	err := s.tx.Where("email = ?", template.Email).
@@ -67,12 +67,12 @@ func (s *seeder) addCustomerEvents(past *history, template customerTemplate, sig
 			UserID:        customer.ID,
 			InspectionDue: s.today.AddDays(owned.DueInDays),
 		}
-		past.addEvent(signedUpAt, func(ctx context.Context) error {
-			_, err := past.vehicles.Save(ctx, row)
+		replay.addEvent(signedUpAt, func(ctx context.Context) error {
+			_, err := replay.vehicles.Save(ctx, row)
 			return err
 		})
 		for _, planned := range owned.Bookings {
-			if err := s.addBookingEvents(past, planned, customer, row.ID); err != nil {
+			if err := s.addBookingEvents(replay, planned, customer, row.ID); err != nil {
 				return err
 			}
 		}

@@ -5,10 +5,7 @@ import (
 	"context"
 	"embed"
 	"fmt"
-	"runtime"
 	"strings"
-
-	"golang.org/x/sync/errgroup"
 )
 
 // artFiles holds the output of `npm run dev:art`.
@@ -27,24 +24,18 @@ func (s *seeder) storePictures(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	s.pictures = make([]picture, len(entries))
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(runtime.GOMAXPROCS(0))
-	for index, entry := range entries {
-		group.Go(func() error {
-			content, err := artFiles.ReadFile("art/" + entry.Name())
-			if err != nil {
-				return err
-			}
-			stored, err := s.services.Photos.Store(ctx, nil, bytes.NewReader(content))
-			if err != nil {
-				return fmt.Errorf("store %s: %w", entry.Name(), err)
-			}
-			s.pictures[index] = picture{fileName: entry.Name(), photoID: stored.ID}
-			return nil
-		})
+	for _, entry := range entries {
+		content, err := artFiles.ReadFile("art/" + entry.Name())
+		if err != nil {
+			return err
+		}
+		stored, err := s.services.Photos.Store(ctx, nil, bytes.NewReader(content))
+		if err != nil {
+			return fmt.Errorf("store %s: %w", entry.Name(), err)
+		}
+		s.pictures = append(s.pictures, picture{fileName: entry.Name(), photoID: stored.ID})
 	}
-	return group.Wait()
+	return nil
 }
 
 // takePhotoID returns the least recently used picture whose file name starts with prefix.

@@ -120,13 +120,13 @@ func (s *seeder) buildShop(template shopTemplate, serialNumber int) shop.Shop {
 // insertStaff gives shops a staff account, without which they accept no bookings.
 func (s *seeder) insertStaff() error {
 	var rows []*account.User
-	for index, employer := range s.shops {
-		if employer.template.HasNoStaff {
+	for index, staffShop := range s.shops {
+		if staffShop.template.HasNoStaff {
 			continue
 		}
 		staff := account.NewUser(fmt.Sprintf("staff%d@example.com", index+1), locale.English, s.now)
-		staff.ShopID = &employer.ID
-		if employer.Name == staffShopName {
+		staff.ShopID = &staffShop.ID
+		if staffShop.Name == staffShopName {
 			staff.Email = staffEmail
 		}
 		s.shops[index].staff = &staff

@@ -10,6 +10,7 @@ import (
 
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/postgres"
 )
 
 // Service changes and deletes accounts. Its function fields belong to packages that import this
@@ -70,7 +71,7 @@ func (s *Service) Delete(ctx context.Context, userID entity.ID) error {
 // Other transactions can still insert rows that reference the user.
 func LockUser(tx *gorm.DB, userID entity.ID) (User, error) {
 	var user User
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", userID).Take(&user).Error
+	err := tx.Clauses(postgres.ForNoKeyUpdate).Where("id = ?", userID).Take(&user).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return User{}, apperror.ErrUnauthenticated // The account was deleted during the request.
 	}

@@ -3,10 +3,15 @@ package apperror
 // FieldErrors collects the failed rules of one form, so that the user sees them all at once.
 type FieldErrors []FieldError
 
+// Add records code for field.
+func (f *FieldErrors) Add(field, code string) {
+	*f = append(*f, FieldError{Field: field, Code: code})
+}
+
 // Check records code for field unless isValid.
 func (f *FieldErrors) Check(isValid bool, field, code string) {
 	if !isValid {
-		*f = append(*f, FieldError{Field: field, Code: code})
+		f.Add(field, code)
 	}
 }
 

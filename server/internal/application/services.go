@@ -23,27 +23,27 @@ import (
 )
 
 func newHandler(dependencies Dependencies) *httpapi.Handler {
-	db, now := dependencies.Database.GORM, dependencies.Clock
-	notifications := &notification.Service{DB: db, Clock: now}
-	reminders := &reminder.Service{DB: db, Clock: now, Notifications: notifications}
-	bookings := &booking.Service{DB: db, Clock: now, Notifications: notifications}
+	db, clock := dependencies.Database.GORM, dependencies.Clock
+	notifications := &notification.Service{DB: db, Clock: clock}
+	reminders := &reminder.Service{DB: db, Clock: clock, Notifications: notifications}
+	bookings := &booking.Service{DB: db, Clock: clock, Notifications: notifications}
 	return &httpapi.Handler{
 		Database:      dependencies.Database,
 		Accounts:      &account.Service{DB: db, RegenerateReminders: reminders.Regenerate, NotifyShopsOfRemoval: bookings.NotifyShopsOfRemoval},
 		Ads:           &ad.Service{DB: db},
 		Areas:         &area.Service{DB: db},
-		Articles:      &article.Service{DB: db, Clock: now},
-		Auth:          &auth.Service{DB: db, Clock: now, Mailer: dependencies.Mailer, Settings: dependencies.Config.SignIn},
+		Articles:      &article.Service{DB: db, Clock: clock},
+		Auth:          &auth.Service{DB: db, Clock: clock, Mailer: dependencies.Mailer, Settings: dependencies.Config.SignIn},
 		Bookings:      bookings,
-		Coupons:       &coupon.Service{DB: db, Clock: now},
+		Coupons:       &coupon.Service{DB: db, Clock: clock},
 		Notifications: notifications,
-		Photos:        &photo.Service{DB: db, Clock: now, Bucket: dependencies.Bucket},
+		Photos:        &photo.Service{DB: db, Clock: clock, Bucket: dependencies.Bucket},
 		Reminders:     reminders,
-		Reports:       &report.Service{DB: db, Clock: now},
-		Reviews:       &review.Service{DB: db, Clock: now},
-		Shops:         &shop.Service{DB: db, Clock: now},
+		Reports:       &report.Service{DB: db, Clock: clock},
+		Reviews:       &review.Service{DB: db, Clock: clock},
+		Shops:         &shop.Service{DB: db, Clock: clock},
 		Vehicles:      &vehicle.Service{DB: db, RegenerateReminders: reminders.Regenerate},
-		WorkRecords:   &workrecord.Service{DB: db, Clock: now},
+		WorkRecords:   &workrecord.Service{DB: db, Clock: clock},
 	}
 }
 

@@ -61,8 +61,8 @@ func (s *Service) ListByPostalCode(ctx context.Context, typedCode string) ([]Are
 
 // ListNearest returns the area nearest to position, or no area when every one is far away.
 func (s *Service) ListNearest(ctx context.Context, position geo.Point) ([]Area, error) {
-	surroundings := geo.Circle{Center: position, RadiusKm: maxNearestDistanceKm}
-	return findAreas(s.DB.WithContext(ctx).Where(surroundings.Condition()).
+	searchCircle := geo.Circle{Center: position, RadiusKm: maxNearestDistanceKm}
+	return findAreas(s.DB.WithContext(ctx).Where(searchCircle.Condition()).
 		Order(clause.OrderBy{Expression: gorm.Expr("? DESC, id", position.Proximity())}).Limit(1))
 }
 

@@ -11,23 +11,19 @@ import (
 
 // The columns of the Address Base Registry's municipality and position files.
 var (
-	codeColumn         = newColumn("lg_code")
-	prefectureColumn   = newColumn("pref")
-	prefectureEnColumn = newColumn("pref_roma")
-	countyEnColumn     = newColumn("county_roma")
-	cityColumn         = newColumn("city")
-	cityKanaColumn     = newColumn("city_kana")
-	cityEnColumn       = newColumn("city_roma")
-	wardColumn         = newColumn("ward")
-	wardKanaColumn     = newColumn("ward_kana")
-	wardEnColumn       = newColumn("ward_roma")
-	latColumn          = newColumn("rep_lat")
-	lngColumn          = newColumn("rep_lon")
+	codeColumn         = csvtable.NewRequiredColumn("lg_code")
+	prefectureColumn   = csvtable.NewRequiredColumn("pref")
+	prefectureEnColumn = csvtable.NewRequiredColumn("pref_roma")
+	countyEnColumn     = csvtable.NewRequiredColumn("county_roma")
+	cityColumn         = csvtable.NewRequiredColumn("city")
+	cityKanaColumn     = csvtable.NewRequiredColumn("city_kana")
+	cityEnColumn       = csvtable.NewRequiredColumn("city_roma")
+	wardColumn         = csvtable.NewRequiredColumn("ward")
+	wardKanaColumn     = csvtable.NewRequiredColumn("ward_kana")
+	wardEnColumn       = csvtable.NewRequiredColumn("ward_roma")
+	latColumn          = csvtable.NewRequiredColumn("rep_lat")
+	lngColumn          = csvtable.NewRequiredColumn("rep_lon")
 )
-
-func newColumn(header string) *csvtable.Column {
-	return &csvtable.Column{Headers: []string{header}, IsRequired: true}
-}
 
 // parseCities returns the areas by id, without their positions.
 func parseCities(text string) (map[string]area.Area, error) {

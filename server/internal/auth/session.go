@@ -27,13 +27,12 @@ const (
 
 // Session is one signed-in phone. Only the hash of its token is stored.
 type Session struct {
-	ID           entity.ID
-	UserID       entity.ID
-	User         account.User `gorm:"->"`
-	TokenHash    []byte
-	PushToken    *string
-	PushPlatform *string
-	LastUsedAt   time.Time
+	ID         entity.ID
+	UserID     entity.ID
+	User       account.User `gorm:"->"`
+	TokenHash  []byte
+	PushToken  *string
+	LastUsedAt time.Time
 }
 
 // CreateSession starts a session for userID and returns its bearer token.

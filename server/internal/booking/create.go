@@ -19,56 +19,53 @@ import (
 // Create books request for the user ownerID and notifies the shop. A repeated IdempotencyKey
 // returns the booking that the key first created.
 func (s *Service) Create(ctx context.Context, ownerID entity.ID, request Request) (Booking, error) {
-	request = request.normalize()
 	var result Booking
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		// The lock makes a concurrent request with the same key wait, and then find this booking.
+		// The lock makes the owner's concurrent requests wait, and then see this booking.
 		owner, err := account.LockUser(tx, ownerID)
 		if err != nil {
 			return err
 		}
-		existing, err := findRepeatedBooking(tx, ownerID, request)
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			existing, err = s.insertBooking(ctx, tx, owner, request)
-		}
+		bookingID, err := s.findOrInsertBooking(tx, owner, request.normalize())
 		if err != nil {
 			return err
 		}
-		result, err = s.getBooking(tx, owner, existing.ID)
+		result, err = s.getBooking(tx, owner, bookingID)
 		return err
 	})
 	return result, err
 }
 
-// findRepeatedBooking returns gorm.ErrRecordNotFound unless ownerID has already used the request's key.
-func findRepeatedBooking(tx *gorm.DB, ownerID entity.ID, request Request) (Booking, error) {
+func (s *Service) findOrInsertBooking(tx *gorm.DB, owner account.User, request Request) (entity.ID, error) {
 	if request.IdempotencyKey == nil {
-		return Booking{}, gorm.ErrRecordNotFound
+		return s.insertBooking(tx, owner, request)
 	}
+
 	var existing Booking
-	if err := tx.Take(&existing, "user_id = ? AND idempotency_key = ?", ownerID, *request.IdempotencyKey).Error; err != nil {
-		return Booking{}, fmt.Errorf("find booking by idempotency key: %w", err)
+	err := tx.Take(&existing, "user_id = ? AND idempotency_key = ?", owner.ID, *request.IdempotencyKey).Error
+	switch {
+	case errors.Is(err, gorm.ErrRecordNotFound):
+		return s.insertBooking(tx, owner, request)
+	case err != nil:
+		return 0, fmt.Errorf("find booking by idempotency key: %w", err)
+	case !request.matchesBooking(existing):
+		return 0, &apperror.Error{Kind: apperror.Conflict, Code: "idempotency_key_reused", Params: apperror.Params{"BookingID": existing.ID}}
 	}
-	if !request.matchesBooking(existing) {
-		return Booking{}, &apperror.Error{
-			Kind: apperror.Conflict, Code: "idempotency_key_reused", Params: apperror.Params{"BookingID": existing.ID},
-		}
-	}
-	return existing, nil
+	return existing.ID, nil
 }
 
-func (s *Service) insertBooking(ctx context.Context, tx *gorm.DB, owner account.User, request Request) (Booking, error) {
+func (s *Service) insertBooking(tx *gorm.DB, owner account.User, request Request) (entity.ID, error) {
 	created, err := buildBooking(tx, owner, request, s.Clock.Now())
 	if err != nil {
-		return Booking{}, err
+		return 0, err
 	}
 	if err := tx.Create(&created).Error; err != nil {
-		return Booking{}, fmt.Errorf("insert booking at shop %s: %w", request.ShopID, err)
+		return 0, fmt.Errorf("insert booking at shop %s: %w", request.ShopID, err)
 	}
 	if err := saveContact(tx, owner, request); err != nil {
-		return Booking{}, err
+		return 0, err
 	}
-	return created, s.notifyStaff(ctx, tx, created.ShopID, newStatusMessage(created))
+	return created.ID, s.notifyStaff(tx, created.ShopID, newStatusMessage(created))
 }
 
 // buildBooking validates request and returns its unsaved booking.
@@ -110,7 +107,7 @@ func buildBooking(tx *gorm.DB, owner account.User, request Request, now time.Tim
 
 func loadVehicleSnapshot(tx *gorm.DB, ownerID entity.ID, request Request) (vehicle.Description, error) {
 	var owned vehicle.Vehicle
-	err := tx.Clauses(deletionLock).Take(&owned, "id = ? AND user_id = ?", request.VehicleID, ownerID).Error
+	err := tx.Take(&owned, "id = ? AND user_id = ?", request.VehicleID, ownerID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return vehicle.Description{}, apperror.NewInvalidField("vehicleId", "vehicle_not_saved")
 	}

@@ -1,7 +1,6 @@
 package booking
 
 import (
-	"context"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -32,19 +31,19 @@ func (s *Service) NotifyShopsOfRemoval(tx *gorm.DB, userID entity.ID) error {
 	}
 	for _, subject := range removed {
 		message := newMessage(notification.KindBookingRemoved, subject)
-		if err := s.notifyStaff(tx.Statement.Context, tx, subject.ShopID, message); err != nil {
+		if err := s.notifyStaff(tx, subject.ShopID, message); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s *Service) notifyStaff(ctx context.Context, tx *gorm.DB, shopID entity.ID, message notification.Message) error {
-	var staff []account.User
-	if err := tx.Find(&staff, "shop_id = ?", shopID).Error; err != nil {
+func (s *Service) notifyStaff(tx *gorm.DB, shopID entity.ID, message notification.Message) error {
+	var staffIDs []entity.ID
+	if err := tx.Model(&account.User{}).Where("shop_id = ?", shopID).Pluck("id", &staffIDs).Error; err != nil {
 		return fmt.Errorf("find staff of shop %s: %w", shopID, err)
 	}
-	return s.Notifications.Send(ctx, tx, staff, message)
+	return s.Notifications.Send(tx, message, staffIDs...)
 }
 
 // newStatusMessage announces that subject has entered its current status.

@@ -59,17 +59,11 @@ func (r Request) matchesBooking(existing Booking) bool {
 }
 
 func (r Request) validateFields(now time.Time) error {
-	fieldErrors := r.PreferredSlots.Validate(now)
-	if r.Category != nil && !r.Service.Includes(*r.Category) {
-		fieldErrors = append(fieldErrors, apperror.FieldError{Field: "category", Code: "category_not_in_service"})
-	}
-	if _, isValid := textnorm.NormalizePhone(r.ContactPhone); r.ContactPhone != "" && !isValid {
-		fieldErrors = append(fieldErrors, apperror.FieldError{Field: "contactPhone", Code: "invalid_phone"})
-	}
-	if len(fieldErrors) > 0 {
-		return apperror.NewInvalidFields(fieldErrors...)
-	}
-	return nil
+	_, isPhoneValid := textnorm.NormalizePhone(r.ContactPhone)
+	failures := r.PreferredSlots.validate(now)
+	failures.Check(r.Category == nil || r.Service.Includes(*r.Category), "category", "category_not_in_service")
+	failures.Check(r.ContactPhone == "" || isPhoneValid, "contactPhone", "invalid_phone")
+	return failures.Err()
 }
 
 func (r Request) validateShop(target shop.Shop, owner account.User) error {

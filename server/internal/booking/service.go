@@ -5,18 +5,12 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/notification"
-)
-
-var (
-	// deletionLock keeps a row from being deleted while the transaction adds a reference to it.
-	deletionLock = clause.Locking{Strength: "KEY SHARE"}
-	updateLock   = clause.Locking{Strength: "NO KEY UPDATE"}
+	"machipit/server/internal/postgres"
 )
 
 // Service creates bookings and applies their transitions.
@@ -49,9 +43,9 @@ func (s *Service) Update(ctx context.Context, user account.User, bookingID entit
 			return err
 		}
 		if actor == Owner {
-			return s.notifyStaff(ctx, tx, result.ShopID, newStatusMessage(result))
+			return s.notifyStaff(tx, result.ShopID, newStatusMessage(result))
 		}
-		return s.Notifications.Send(ctx, tx, []account.User{owner}, newStatusMessage(result))
+		return s.Notifications.Send(tx, newStatusMessage(result), owner.ID)
 	})
 	return result, err
 }
@@ -59,10 +53,10 @@ func (s *Service) Update(ctx context.Context, user account.User, bookingID entit
 // lockBooking locks the owner and then the booking. Account deletion uses the same order, so the two cannot deadlock.
 func lockBooking(tx *gorm.DB, user account.User, bookingID entity.ID) (locked Booking, owner account.User, err error) {
 	ownerID := tx.Model(&Booking{}).Select("user_id").Where("id = ?", bookingID).Where(isVisibleTo(user))
-	if err := tx.Clauses(deletionLock).Take(&owner, "id = (?)", ownerID).Error; err != nil {
+	if err := tx.Clauses(postgres.ForKeyShare).Take(&owner, "id = (?)", ownerID).Error; err != nil {
 		return Booking{}, account.User{}, fmt.Errorf("lock owner of booking %s: %w", bookingID, err)
 	}
-	if err := tx.Clauses(updateLock).Take(&locked, "id = ?", bookingID).Error; err != nil {
+	if err := tx.Clauses(postgres.ForNoKeyUpdate).Take(&locked, "id = ?", bookingID).Error; err != nil {
 		return Booking{}, account.User{}, fmt.Errorf("lock booking %s: %w", bookingID, err)
 	}
 	return locked, owner, nil

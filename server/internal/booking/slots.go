@@ -16,8 +16,8 @@ const maxSlotAdvance = 90 * 24 * time.Hour
 // Slots holds the preferred times of a booking, first choice first. It is a timestamptz[] column.
 type Slots []time.Time
 
-// Contains reports whether instant is one of the slots, in any time zone.
-func (s Slots) Contains(instant time.Time) bool {
+// contains reports whether instant is one of the slots, in any time zone.
+func (s Slots) contains(instant time.Time) bool {
 	return slices.ContainsFunc(s, func(slot time.Time) bool { return isSameSlot(slot, instant) })
 }
 
@@ -26,24 +26,20 @@ func isSameSlot(first, second time.Time) bool {
 	return first.UnixMicro() == second.UnixMicro()
 }
 
-// Validate returns an error for each slot that is past, over 90 days ahead or equal to an earlier choice.
-func (s Slots) Validate(now time.Time) []apperror.FieldError {
-	var fieldErrors []apperror.FieldError
+// validate returns an error for each slot that is past, over 90 days ahead or equal to an earlier choice.
+func (s Slots) validate(now time.Time) (failures apperror.FieldErrors) {
 	for index, slot := range s {
-		var code string
+		field := fmt.Sprintf("preferredSlots.%d", index)
 		switch {
 		case !slot.After(now):
-			code = "slot_in_past"
+			failures.Add(field, "slot_in_past")
 		case slot.After(now.Add(maxSlotAdvance)):
-			code = "slot_too_far_ahead"
-		case s[:index].Contains(slot):
-			code = "slot_duplicate"
-		default:
-			continue
+			failures.Add(field, "slot_too_far_ahead")
+		case s[:index].contains(slot):
+			failures.Add(field, "slot_duplicate")
 		}
-		fieldErrors = append(fieldErrors, apperror.FieldError{Field: fmt.Sprintf("preferredSlots.%d", index), Code: code})
 	}
-	return fieldErrors
+	return failures
 }
 
 // GormDataType tells GORM that the field is a column, not an association.

@@ -84,7 +84,7 @@ func validateConfirmedSlot(slot *time.Time, preferredSlots Slots, now time.Time)
 	switch {
 	case slot == nil:
 		return apperror.NewInvalidField("confirmedSlot", "required")
-	case !preferredSlots.Contains(*slot):
+	case !preferredSlots.contains(*slot):
 		return apperror.NewInvalidField("confirmedSlot", "slot_not_offered")
 	case !slot.After(now):
 		return errSlotPassed

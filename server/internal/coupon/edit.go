@@ -10,6 +10,7 @@ import (
 
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/postgres"
 	"machipit/server/internal/shop"
 )
 
@@ -53,11 +54,8 @@ func (s *Service) Update(ctx context.Context, shopID, couponID entity.ID, offer 
 		"valid_to":      offer.ValidTo,
 		"active":        active,
 	})
-	if result.Error != nil {
-		return Coupon{}, fmt.Errorf("update coupon %s: %w", couponID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return Coupon{}, apperror.ErrNotFound
+	if err := postgres.RequireAffectedRows(result); err != nil {
+		return Coupon{}, fmt.Errorf("update coupon %s: %w", couponID, err)
 	}
 	return s.Get(ctx, couponID)
 }

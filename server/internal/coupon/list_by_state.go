@@ -2,7 +2,6 @@ package coupon
 
 import (
 	"context"
-	"fmt"
 
 	"cloud.google.com/go/civil"
 	"gorm.io/gorm"
@@ -26,24 +25,12 @@ const (
 
 // ListByState returns one page of shopID's coupons in state, the most recently created first.
 func (s *Service) ListByState(ctx context.Context, shopID entity.ID, state State, cursor string) (pagination.Page[Coupon], error) {
-	lastID, err := pagination.DecodeCursor[entity.ID](cursor)
-	if err != nil {
-		return pagination.Page[Coupon]{}, err
-	}
 	query := s.DB.WithContext(ctx).Preload("Shop", shop.SelectSummary).
-		Where("shop_id = ?", shopID).Where(state.toCondition(clock.DateInJapan(s.Clock.Now())))
-	if lastID != nil {
-		query = query.Where("id < ?", *lastID)
-	}
-
-	var rows []Coupon
-	if err := query.Order("id DESC").Limit(pagination.QueryLimit).Find(&rows).Error; err != nil {
-		return pagination.Page[Coupon]{}, fmt.Errorf("list %s coupons of shop %s: %w", state, shopID, err)
-	}
-	return pagination.NewPage(rows, func(row Coupon) entity.ID { return row.ID })
+		Where("shop_id = ?", shopID).Where(state.buildCondition(clock.DateInJapan(s.Clock.Now())))
+	return pagination.FindPageByDescendingID(query, cursor, func(row Coupon) entity.ID { return row.ID })
 }
 
-func (s State) toCondition(today civil.Date) clause.Expr {
+func (s State) buildCondition(today civil.Date) clause.Expr {
 	switch s {
 	case StateCurrent:
 		return gorm.Expr("active AND valid_from <= ? AND valid_to >= ?", today, today)

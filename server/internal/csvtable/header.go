@@ -18,8 +18,18 @@ var headerNotePattern = regexp.MustCompile(`(?s)(.)[(（\[【※].*`)
 
 // Column is a column that the caller reads.
 type Column struct {
-	Headers    []string // The accepted names, compared by FoldLabel.
-	IsRequired bool
+	headers    []string // The accepted names, compared by FoldLabel.
+	isRequired bool
+}
+
+// NewRequiredColumn returns a column that the header must name with one of headers.
+func NewRequiredColumn(headers ...string) *Column {
+	return &Column{headers: headers, isRequired: true}
+}
+
+// NewOptionalColumn returns a column that reads as empty cells when the header lacks it.
+func NewOptionalColumn(headers ...string) *Column {
+	return &Column{headers: headers}
 }
 
 // header is the record that names the columns.
@@ -41,7 +51,7 @@ func FoldLabel(label string) string {
 
 func (c *Column) matchesHeader(cell string) bool {
 	name := FoldLabel(headerNotePattern.ReplaceAllString(cell, "$1"))
-	return slices.ContainsFunc(c.Headers, func(accepted string) bool { return FoldLabel(accepted) == name })
+	return slices.ContainsFunc(c.headers, func(accepted string) bool { return FoldLabel(accepted) == name })
 }
 
 // findHeader returns the first of the leading records that names the most columns.
@@ -67,12 +77,12 @@ func (h header) validate(columns []*Column) error {
 	var failures []error
 	for _, column := range columns {
 		switch indexes := h.cellIndexes[column]; {
-		case len(indexes) == 0 && column.IsRequired:
+		case len(indexes) == 0 && column.isRequired:
 			failures = append(failures, fmt.Errorf("the header has no %s column (accepted names: %s)",
-				column.Headers[0], strings.Join(column.Headers, ", ")))
+				column.headers[0], strings.Join(column.headers, ", ")))
 		case len(indexes) > 1:
 			failures = append(failures, fmt.Errorf("row %d: columns %d (%s) and %d (%s) are both the %s column; rename one",
-				h.RowNumber, indexes[0]+1, h.Cells[indexes[0]], indexes[1]+1, h.Cells[indexes[1]], column.Headers[0]))
+				h.RowNumber, indexes[0]+1, h.Cells[indexes[0]], indexes[1]+1, h.Cells[indexes[1]], column.headers[0]))
 		}
 	}
 	return JoinErrors(failures)

@@ -86,7 +86,7 @@ func (r Row) Get(column *Column) string {
 
 // WrapError prefixes cause with the row number and the column's header as the file spells it.
 func (r Row) WrapError(column *Column, cause error) error {
-	name := column.Headers[0]
+	name := column.headers[0]
 	if indexes, found := r.header.cellIndexes[column]; found {
 		name = r.header.Cells[indexes[0]]
 	}

@@ -14,8 +14,8 @@ import (
 )
 
 var (
-	nameColumn = &csvtable.Column{Headers: []string{"name", "店舗名"}, IsRequired: true}
-	cityColumn = &csvtable.Column{Headers: []string{"city"}, IsRequired: true}
+	nameColumn = csvtable.NewRequiredColumn("name", "店舗名")
+	cityColumn = csvtable.NewRequiredColumn("city")
 )
 
 func parseContent(content string) (csvtable.Table, error) {

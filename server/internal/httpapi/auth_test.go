@@ -63,9 +63,9 @@ func TestFirstSignInCreatesAnOwnerInTheRequestLanguage(t *testing.T) {
 func TestSignInKeepsAnExistingAccount(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	employer := server.CreateShop()
+	staffShop := server.CreateShop()
 	staff := server.CreateOwner(func(user *account.User) {
-		user.Email, user.ShopID, user.RemindersEnabled, user.ReminderLeadDays = signInEmail, &employer.ID, false, nil
+		user.Email, user.ShopID, user.RemindersEnabled, user.ReminderLeadDays = signInEmail, &staffShop.ID, false, nil
 	})
 
 	user := testserver.Decode[api.Session](verifySignInCode(server.AsGuest(), receiveSignInCode(server))).User

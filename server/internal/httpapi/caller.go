@@ -12,6 +12,7 @@ import (
 	"machipit/server/internal/account"
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/auth"
+	"machipit/server/internal/entity"
 	"machipit/server/internal/locale"
 )
 
@@ -53,6 +54,15 @@ func getCaller(ctx context.Context) caller {
 // getUser returns the signed-in user. Call it only in operations that require a session.
 func getUser(ctx context.Context) account.User {
 	return getCaller(ctx).session.User
+}
+
+// getStaffShopID returns the signed-in user's shop, or apperror.ErrForbidden for a user who is not staff.
+func getStaffShopID(ctx context.Context) (entity.ID, error) {
+	shopID := getUser(ctx).ShopID
+	if shopID == nil {
+		return 0, apperror.ErrForbidden
+	}
+	return *shopID, nil
 }
 
 func getRequestLanguage(c *echo.Context) locale.Language {

@@ -20,7 +20,7 @@ func (h *Handler) ListShopCoupons(ctx context.Context, request api.ListShopCoupo
 }
 
 func (h *Handler) CreateCoupon(ctx context.Context, request api.CreateCouponRequestObject) (api.CreateCouponResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -32,7 +32,7 @@ func (h *Handler) CreateCoupon(ctx context.Context, request api.CreateCouponRequ
 }
 
 func (h *Handler) UpdateCoupon(ctx context.Context, request api.UpdateCouponRequestObject) (api.UpdateCouponResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}

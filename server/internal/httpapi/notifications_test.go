@@ -12,6 +12,7 @@ import (
 
 	"machipit/server/api"
 	"machipit/server/internal/account"
+	"machipit/server/internal/entity"
 	"machipit/server/internal/locale"
 	"machipit/server/internal/notification"
 	"machipit/server/test/testserver"
@@ -26,8 +27,9 @@ func newInboxMessage(title string) notification.Message {
 }
 
 func sendNotification(t *testing.T, server *testserver.Server, title string, recipients ...account.User) {
+	recipientIDs := pluckField(recipients, func(user account.User) entity.ID { return user.ID })
 	require.NoError(t, server.DB.Transaction(func(tx *gorm.DB) error {
-		return server.Handler.Notifications.Send(t.Context(), tx, recipients, newInboxMessage(title))
+		return server.Handler.Notifications.Send(tx, newInboxMessage(title), recipientIDs...)
 	}))
 }
 
@@ -91,7 +93,7 @@ func TestRolledBackTransactionLeavesNoNotificationOrJob(t *testing.T) {
 	owner := server.AsDevice(user, "owner-phone")
 
 	require.Error(t, server.DB.Transaction(func(tx *gorm.DB) error {
-		require.NoError(t, server.Handler.Notifications.Send(t.Context(), tx, []account.User{user}, newInboxMessage("Title")))
+		require.NoError(t, server.Handler.Notifications.Send(tx, newInboxMessage("Title"), user.ID))
 		return errors.New("a later step failed")
 	}))
 

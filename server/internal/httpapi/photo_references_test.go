@@ -37,12 +37,12 @@ func TestEditKeepsAPhotoThatTheRowAlreadyHas(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	photoURL := server.AsStaffOfNewShop().CreatePhoto()
-	employer := server.CreateShop(func(row *shop.Shop) { row.PhotoIDs = []string{path.Base(photoURL)} })
-	record := server.CreateWorkRecord(employer, func(row *workrecord.WorkRecord) { row.PhotoIDs = employer.PhotoIDs })
-	staff := server.AsUser(server.CreateStaff(employer))
+	staffShop := server.CreateShop(func(row *shop.Shop) { row.PhotoIDs = []string{path.Base(photoURL)} })
+	record := server.CreateWorkRecord(staffShop, func(row *workrecord.WorkRecord) { row.PhotoIDs = staffShop.PhotoIDs })
+	staff := server.AsUser(server.CreateStaff(staffShop))
 	photos := testserver.Object{"photoUrls": []string{photoURL}}
 
-	savedShop := testserver.Decode[api.Shop](staff.Put("/shops/"+employer.ID.String(), newShopInput(photos)))
+	savedShop := testserver.Decode[api.Shop](staff.Put("/shops/"+staffShop.ID.String(), newShopInput(photos)))
 	savedRecord := testserver.Decode[api.WorkRecord](staff.Put("/workrecords/"+record.ID.String(), newWorkRecordInput(photos)))
 
 	assert.Equal(t, []string{photoURL}, savedShop.PhotoUrls)

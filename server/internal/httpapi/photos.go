@@ -12,7 +12,7 @@ import (
 const immutableCacheControl = "public, max-age=31536000, immutable"
 
 func (h *Handler) UploadPhoto(ctx context.Context, request api.UploadPhotoRequestObject) (api.UploadPhotoResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}

@@ -19,7 +19,7 @@ import (
 // reminderFireAt is the time of the 30-day reminder of a vehicle due on 2027-02-20.
 var reminderFireAt = time.Date(2027, time.January, 21, 9, 0, 0, 0, clock.Japan)
 
-func setUpReminder(t *testing.T) (*testserver.Server, testserver.Client, api.Vehicle) {
+func newReminderFixture(t *testing.T) (*testserver.Server, testserver.Client, api.Vehicle) {
 	server := testserver.New(t)
 	owner := server.AsDevice(server.CreateOwner(), "owner-phone")
 	return server, owner, addVehicle(owner, "2027-02-20")
@@ -32,7 +32,7 @@ func sweepRemindersAt(t *testing.T, server *testserver.Server, now time.Time) {
 
 func TestDueReminderIsPushedWithItsInboxRow(t *testing.T) {
 	t.Parallel()
-	server, owner, saved := setUpReminder(t)
+	server, owner, saved := newReminderFixture(t)
 
 	sweepRemindersAt(t, server, reminderFireAt)
 
@@ -47,7 +47,7 @@ func TestDueReminderIsPushedWithItsInboxRow(t *testing.T) {
 
 func TestReminderIsNotSentEarly(t *testing.T) {
 	t.Parallel()
-	server, owner, _ := setUpReminder(t)
+	server, owner, _ := newReminderFixture(t)
 
 	sweepRemindersAt(t, server, reminderFireAt.Add(-time.Second))
 
@@ -56,7 +56,7 @@ func TestReminderIsNotSentEarly(t *testing.T) {
 
 func TestEachLeadDayGetsItsOwnNotification(t *testing.T) {
 	t.Parallel()
-	server, owner, _ := setUpReminder(t)
+	server, owner, _ := newReminderFixture(t)
 
 	for _, reminder := range listReminders(owner) {
 		sweepRemindersAt(t, server, reminder.FireAt)
@@ -67,7 +67,7 @@ func TestEachLeadDayGetsItsOwnNotification(t *testing.T) {
 
 func TestSentReminderIsNotRepeatedAfterARestartAndAnUnchangedSave(t *testing.T) {
 	t.Parallel()
-	server, owner, saved := setUpReminder(t)
+	server, owner, saved := newReminderFixture(t)
 	sweepRemindersAt(t, server, reminderFireAt)
 	require.Len(t, server.DeliverPushes(), 1)
 
@@ -81,7 +81,7 @@ func TestSentReminderIsNotRepeatedAfterARestartAndAnUnchangedSave(t *testing.T) 
 
 func TestOverdueReminderSurvivesASaveBeforeTheSweep(t *testing.T) {
 	t.Parallel()
-	server, owner, saved := setUpReminder(t)
+	server, owner, saved := newReminderFixture(t)
 	server.Clock.Set(reminderFireAt.Add(time.Second))
 
 	putVehicle(owner, saved.ID, testserver.Object{"inspectionDue": saved.InspectionDue}).RequireStatus(http.StatusOK)
@@ -92,7 +92,7 @@ func TestOverdueReminderSurvivesASaveBeforeTheSweep(t *testing.T) {
 
 func TestConcurrentSweepsSendAReminderOnce(t *testing.T) {
 	t.Parallel()
-	server, owner, _ := setUpReminder(t)
+	server, owner, _ := newReminderFixture(t)
 	server.Clock.Set(reminderFireAt)
 
 	var sweeps sync.WaitGroup
@@ -106,7 +106,7 @@ func TestConcurrentSweepsSendAReminderOnce(t *testing.T) {
 
 func TestVehicleDeletedAMinuteEarlierGetsNoPush(t *testing.T) {
 	t.Parallel()
-	server, owner, saved := setUpReminder(t)
+	server, owner, saved := newReminderFixture(t)
 	sweepRemindersAt(t, server, reminderFireAt.Add(-time.Minute))
 
 	owner.Delete("/vehicles/" + saved.ID.String())
@@ -117,7 +117,7 @@ func TestVehicleDeletedAMinuteEarlierGetsNoPush(t *testing.T) {
 
 func TestNothingIsSentWhileRemindersAreOff(t *testing.T) {
 	t.Parallel()
-	server, owner, _ := setUpReminder(t)
+	server, owner, _ := newReminderFixture(t)
 
 	owner.Patch("/account", testserver.Object{"remindersEnabled": false})
 	sweepRemindersAt(t, server, reminderFireAt)
@@ -127,7 +127,7 @@ func TestNothingIsSentWhileRemindersAreOff(t *testing.T) {
 
 func TestRemindersMissedDuringDowntimeBecomeOneCurrentNotification(t *testing.T) {
 	t.Parallel()
-	server, owner, _ := setUpReminder(t)
+	server, owner, _ := newReminderFixture(t)
 
 	sweepRemindersAt(t, server, time.Date(2027, time.February, 15, 12, 0, 0, 0, clock.Japan))
 

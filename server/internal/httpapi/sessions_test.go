@@ -46,7 +46,7 @@ func TestEachRequestExtendsTheSession(t *testing.T) {
 	}
 }
 
-func TestCleanUpRemovesOnlyExpiredSignInData(t *testing.T) {
+func TestCleanupRemovesOnlyExpiredSignInData(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	createSignInData := func() {

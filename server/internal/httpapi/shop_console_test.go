@@ -17,8 +17,8 @@ type shopConsole struct {
 
 func newShopConsole(t *testing.T) shopConsole {
 	server := testserver.New(t)
-	employer := server.CreateShop()
-	return shopConsole{Server: server, shop: employer, staff: server.AsUser(server.CreateStaff(employer))}
+	staffShop := server.CreateShop()
+	return shopConsole{Server: server, shop: staffShop, staff: server.AsUser(server.CreateStaff(staffShop))}
 }
 
 func (c shopConsole) saveProfile(overrides testserver.Object) testserver.Response {

@@ -27,6 +27,7 @@ func newRequestValidator() (echo.MiddlewareFunc, error) {
 	return oapimiddleware.OapiRequestValidatorWithOptions(document, &oapimiddleware.Options{
 		Options: openapi3filter.Options{
 			MultiError:         true,
+			KeepValidatedValue: true, // For rejectUnstorableText.
 			AuthenticationFunc: requireSession,
 			// The handlers' own parsers, so that a value such as 2027-02-30 is reported with its field.
 			SchemaValidationOptions: []openapi3.SchemaValidationOption{

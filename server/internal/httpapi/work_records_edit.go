@@ -8,7 +8,7 @@ import (
 )
 
 func (h *Handler) CreateWorkRecord(ctx context.Context, request api.CreateWorkRecordRequestObject) (api.CreateWorkRecordResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -20,7 +20,7 @@ func (h *Handler) CreateWorkRecord(ctx context.Context, request api.CreateWorkRe
 }
 
 func (h *Handler) UpdateWorkRecord(ctx context.Context, request api.UpdateWorkRecordRequestObject) (api.UpdateWorkRecordResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}
@@ -32,7 +32,7 @@ func (h *Handler) UpdateWorkRecord(ctx context.Context, request api.UpdateWorkRe
 }
 
 func (h *Handler) DeleteWorkRecord(ctx context.Context, request api.DeleteWorkRecordRequestObject) (api.DeleteWorkRecordResponseObject, error) {
-	shopID, err := getEmployerID(ctx)
+	shopID, err := getStaffShopID(ctx)
 	if err != nil {
 		return nil, err
 	}

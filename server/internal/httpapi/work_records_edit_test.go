@@ -12,7 +12,7 @@ import (
 	"machipit/server/test/testserver"
 )
 
-func TestPublishedWorkRecordIsFoundByItsCatalogueName(t *testing.T) {
+func TestPublishedWorkRecordIsFoundByItsCatalogName(t *testing.T) {
 	t.Parallel()
 	console := newShopConsole(t)
 

@@ -19,25 +19,15 @@ type Inbox struct {
 
 // List returns the page of userID's notifications after cursor, newest first.
 func (s *Service) List(ctx context.Context, userID entity.ID, cursor string) (Inbox, error) {
-	lastID, err := pagination.DecodeCursor[entity.ID](cursor)
+	page, err := pagination.FindPageByDescendingID(s.queryInbox(ctx, userID), cursor, func(row Notification) entity.ID { return row.ID })
 	if err != nil {
 		return Inbox{}, err
 	}
-	query := s.queryInbox(ctx, userID).Order("id DESC").Limit(pagination.QueryLimit)
-	if lastID != nil {
-		query = query.Where("id < ?", *lastID)
-	}
-	var rows []Notification
-	if err := query.Find(&rows).Error; err != nil {
-		return Inbox{}, fmt.Errorf("list notifications of user %s: %w", userID, err)
-	}
-
-	var inbox Inbox
+	inbox := Inbox{Page: page}
 	if err := s.queryInbox(ctx, userID).Where("NOT read").Count(&inbox.UnreadCount).Error; err != nil {
 		return Inbox{}, fmt.Errorf("count unread notifications of user %s: %w", userID, err)
 	}
-	inbox.Page, err = pagination.NewPage(rows, func(row Notification) entity.ID { return row.ID })
-	return inbox, err
+	return inbox, nil
 }
 
 // MarkRead marks userID's notification notificationID as read, or all of them if notificationID is nil.

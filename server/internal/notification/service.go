@@ -1,18 +1,17 @@
 package notification
 
 import (
-	"context"
 	"database/sql"
 	"errors"
 	"fmt"
 
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/postgres"
 )
 
 // Service writes the inbox and queues its pushes.
@@ -22,28 +21,23 @@ type Service struct {
 	Jobs  *river.Client[*sql.Tx]
 }
 
-// Send writes message to each recipient's inbox and queues its pushes, in the transaction tx.
-func (s *Service) Send(ctx context.Context, tx *gorm.DB, recipients []account.User, message Message) error {
-	recipientIDs := make([]entity.ID, len(recipients))
-	for index, recipient := range recipients {
-		recipientIDs[index] = recipient.ID
-	}
+// Send writes message to the inbox of each of recipientIDs and queues its pushes, in the transaction tx.
+func (s *Service) Send(tx *gorm.DB, message Message, recipientIDs ...entity.ID) error {
 	// Without the lock, a recipient who deletes their account now would fail the caller's transaction.
-	var existingRecipients []account.User
-	err := tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Where("id IN ?", recipientIDs).Order("id").Find(&existingRecipients).Error
-	if err != nil {
-		return fmt.Errorf("lock %d recipients: %w", len(recipients), err)
+	var recipients []account.User
+	if err := tx.Clauses(postgres.ForKeyShare).Where("id IN ?", recipientIDs).Order("id").Find(&recipients).Error; err != nil {
+		return fmt.Errorf("lock %d recipients: %w", len(recipientIDs), err)
 	}
 
-	rows := make([]Notification, len(existingRecipients))
-	for index, recipient := range existingRecipients {
+	rows := make([]Notification, len(recipients))
+	for index, recipient := range recipients {
 		rows[index] = New(recipient, message, s.Clock.Now())
 	}
-	return s.SendBatch(ctx, tx, rows)
+	return s.SendBatch(tx, rows)
 }
 
 // SendBatch inserts rows and queues their pushes, in the transaction tx.
-func (s *Service) SendBatch(ctx context.Context, tx *gorm.DB, rows []Notification) error {
+func (s *Service) SendBatch(tx *gorm.DB, rows []Notification) error {
 	sqlTx, isTransaction := tx.Statement.ConnPool.(*sql.Tx)
 	if !isTransaction {
 		return errors.New("send notifications: tx is not a transaction")
@@ -59,7 +53,7 @@ func (s *Service) SendBatch(ctx context.Context, tx *gorm.DB, rows []Notificatio
 	if err != nil || len(jobs) == 0 {
 		return err
 	}
-	if _, err := s.Jobs.InsertManyFastTx(ctx, sqlTx, jobs); err != nil {
+	if _, err := s.Jobs.InsertManyFastTx(tx.Statement.Context, sqlTx, jobs); err != nil {
 		return fmt.Errorf("queue %d pushes: %w", len(jobs), err)
 	}
 	return nil

@@ -12,6 +12,7 @@ import (
 
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/postgres"
 )
 
 const (
@@ -33,7 +34,7 @@ const isUnreferenced = `NOT EXISTS (
 // photos that the edited row already has. Its lock keeps RemoveUnreferenced off them until tx ends.
 func RequireAttachable(tx *gorm.DB, shopID entity.ID, photoIDs, attachedIDs []string) error {
 	var uploadedIDs []string
-	err := tx.Model(&Photo{}).Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+	err := tx.Model(&Photo{}).Clauses(postgres.ForKeyShare).
 		Where("id IN ? AND shop_id = ?", photoIDs, shopID).Pluck("id", &uploadedIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock photos of shop %s: %w", shopID, err)
@@ -51,7 +52,7 @@ func (s *Service) RemoveUnreferenced(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var candidateIDs []string
 		err := tx.Model(&Photo{}).
-			Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).
+			Clauses(postgres.SkipLocked(postgres.ForUpdate)).
 			Where("created_at < ?", s.Clock.Now().Add(-unreferencedRetention)).Where(isUnreferenced).
 			Limit(removalBatchSize).Pluck("id", &candidateIDs).Error
 		if err != nil {

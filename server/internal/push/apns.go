@@ -34,7 +34,7 @@ type APNs struct {
 }
 
 // NewAPNs reads the signing key at settings.KeyFile.
-func NewAPNs(settings config.APNs, client *http.Client, now clock.Clock) (*APNs, error) {
+func NewAPNs(settings config.APNs, client *http.Client, tokenClock clock.Clock) (*APNs, error) {
 	if settings.KeyID == "" || settings.TeamID == "" || settings.Topic == "" {
 		return nil, errors.New("APNS_KEY_FILE requires APNS_KEY_ID, APNS_TEAM_ID and APNS_TOPIC")
 	}
@@ -46,7 +46,7 @@ func NewAPNs(settings config.APNs, client *http.Client, now clock.Clock) (*APNs,
 	if err != nil {
 		return nil, fmt.Errorf("parse APNS_KEY_FILE: %w", err)
 	}
-	return &APNs{settings: settings, key: key, client: client, clock: now}, nil
+	return &APNs{settings: settings, key: key, client: client, clock: tokenClock}, nil
 }
 
 // Send implements Sender.

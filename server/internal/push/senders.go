@@ -6,12 +6,12 @@ import (
 )
 
 // NewSenders returns a Sender for each platform whose credentials are configured.
-func NewSenders(apnsSettings config.APNs, fcmSettings config.FCM, now clock.Clock) (map[Platform]Sender, error) {
+func NewSenders(apnsSettings config.APNs, fcmSettings config.FCM, tokenClock clock.Clock) (map[Platform]Sender, error) {
 	client := newHTTPClient()
 	senders := map[Platform]Sender{}
 	var err error
 	if apnsSettings.KeyFile != "" {
-		if senders[IOS], err = NewAPNs(apnsSettings, client, now); err != nil {
+		if senders[IOS], err = NewAPNs(apnsSettings, client, tokenClock); err != nil {
 			return nil, err
 		}
 	}

@@ -8,11 +8,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/notification"
+	"machipit/server/internal/postgres"
 	"machipit/server/internal/vehicle"
 )
 
@@ -35,7 +35,7 @@ func (s *Service) SendDue(ctx context.Context) error {
 			if vehicles, err = lockDueVehicles(tx, now); err != nil || len(vehicles) == 0 {
 				return err
 			}
-			return s.notifyOwners(ctx, tx, vehicles, now)
+			return s.notifyOwners(tx, vehicles, now)
 		})
 		if err != nil || len(vehicles) == 0 {
 			return err
@@ -49,7 +49,7 @@ func lockDueVehicles(tx *gorm.DB, now time.Time) ([]dueVehicle, error) {
 	var vehicles []dueVehicle
 	err := tx.InnerJoins("User").
 		Where("vehicles.id IN (SELECT vehicle_id FROM reminders WHERE NOT sent AND fire_at <= ?)", now).
-		Clauses(clause.Locking{Strength: "NO KEY UPDATE", Options: clause.LockingOptionsSkipLocked}).
+		Clauses(postgres.SkipLocked(postgres.ForNoKeyUpdate)).
 		Limit(sweepBatchSize).
 		Find(&vehicles).Error
 	if err != nil {
@@ -58,7 +58,7 @@ func lockDueVehicles(tx *gorm.DB, now time.Time) ([]dueVehicle, error) {
 	return vehicles, nil
 }
 
-func (s *Service) notifyOwners(ctx context.Context, tx *gorm.DB, vehicles []dueVehicle, now time.Time) error {
+func (s *Service) notifyOwners(tx *gorm.DB, vehicles []dueVehicle, now time.Time) error {
 	vehicleIDs := make([]uuid.UUID, len(vehicles))
 	for index, due := range vehicles {
 		vehicleIDs[index] = due.ID
@@ -77,5 +77,5 @@ func (s *Service) notifyOwners(ctx context.Context, tx *gorm.DB, vehicles []dueV
 			rows = append(rows, notification.New(due.User, NewMessage(due.Vehicle, clock.DateInJapan(now)), now))
 		}
 	}
-	return s.Notifications.SendBatch(ctx, tx, rows)
+	return s.Notifications.SendBatch(tx, rows)
 }

@@ -5,11 +5,11 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/entity"
 	"machipit/server/internal/geo"
 	"machipit/server/internal/photo"
+	"machipit/server/internal/postgres"
 )
 
 // UpdateProfile replaces the profile of shopID. Later imports leave the shop as it is.
@@ -19,7 +19,7 @@ func (s *Service) UpdateProfile(ctx context.Context, shopID entity.ID, profile P
 	}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var current Shop
-		if err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&current, "id = ?", shopID).Error; err != nil {
+		if err := tx.Clauses(postgres.ForUpdate).Take(&current, "id = ?", shopID).Error; err != nil {
 			return err
 		}
 		if err := photo.RequireAttachable(tx, shopID, profile.PhotoIDs, current.PhotoIDs); err != nil {
@@ -38,7 +38,7 @@ func (s *Service) UpdateProfile(ctx context.Context, shopID entity.ID, profile P
 // LockPosition returns the position of shopID, for a row that copies it. The shop cannot move until tx ends.
 func LockPosition(tx *gorm.DB, shopID entity.ID) (geo.Point, error) {
 	var position geo.Point
-	err := tx.Model(&Shop{}).Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&position, "id = ?", shopID).Error
+	err := tx.Model(&Shop{}).Clauses(postgres.ForKeyShare).Take(&position, "id = ?", shopID).Error
 	if err != nil {
 		return geo.Point{}, fmt.Errorf("lock position of shop %s: %w", shopID, err)
 	}

@@ -9,12 +9,12 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/account"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/locale"
+	"machipit/server/internal/postgres"
 	"machipit/server/internal/shop"
 )
 
@@ -26,9 +26,9 @@ type Service struct {
 
 // Add makes the account of email staff of shopID, creating the account if needed. It returns the shop.
 func (s *Service) Add(ctx context.Context, email string, shopID entity.ID) (shop.Shop, error) {
-	var employer shop.Shop
+	var staffShop shop.Shop
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := tx.Take(&employer, "id = ?", shopID).Error
+		err := tx.Take(&staffShop, "id = ?", shopID).Error
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return fmt.Errorf("there is no shop %s; list-shops shows the ids", shopID)
 		}
@@ -44,12 +44,12 @@ func (s *Service) Add(ctx context.Context, email string, shopID entity.ID) (shop
 		}
 		return setShopID(tx, user.ID, &shopID)
 	})
-	return employer, err
+	return staffShop, err
 }
 
 // Remove makes the account of email an ordinary owner. It returns the shop as it is afterwards.
 func (s *Service) Remove(ctx context.Context, email string) (shop.Shop, error) {
-	var employer shop.Shop
+	var staffShop shop.Shop
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := lockUser(tx, email)
 		if err != nil {
@@ -61,14 +61,14 @@ func (s *Service) Remove(ctx context.Context, email string) (shop.Shop, error) {
 		if err := setShopID(tx, user.ID, nil); err != nil {
 			return err
 		}
-		return tx.Take(&employer, "id = ?", *user.ShopID).Error
+		return tx.Take(&staffShop, "id = ?", *user.ShopID).Error
 	})
-	return employer, err
+	return staffShop, err
 }
 
 func lockUser(tx *gorm.DB, email string) (account.User, error) {
 	var user account.User
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "email = ?", email).Error
+	err := tx.Clauses(postgres.ForNoKeyUpdate).Take(&user, "email = ?", email).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return user, fmt.Errorf("there is no account for %s", email)
 	}

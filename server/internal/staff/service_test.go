@@ -17,33 +17,33 @@ func newService(t *testing.T) (*staff.Service, *testserver.Server) {
 	return &staff.Service{DB: server.DB, Clock: server.Clock}, server
 }
 
-func openConsole(client testserver.Client, employer shop.Shop) testserver.Response {
-	return client.Get("/shops/" + employer.ID.String() + "/coupons?state=current")
+func openConsole(client testserver.Client, staffShop shop.Shop) testserver.Response {
+	return client.Get("/shops/" + staffShop.ID.String() + "/coupons?state=current")
 }
 
 func TestAddAppliesToAnExistingSession(t *testing.T) {
 	t.Parallel()
 	service, server := newService(t)
-	employer, user := server.CreateShop(), server.CreateOwner()
+	staffShop, user := server.CreateShop(), server.CreateOwner()
 	client := server.AsUser(user)
 
-	_, err := service.Add(t.Context(), user.Email, employer.ID)
+	_, err := service.Add(t.Context(), user.Email, staffShop.ID)
 
 	require.NoError(t, err)
-	openConsole(client, employer).RequireStatus(http.StatusOK)
+	openConsole(client, staffShop).RequireStatus(http.StatusOK)
 }
 
 func TestRemoveAppliesToAnExistingSession(t *testing.T) {
 	t.Parallel()
 	service, server := newService(t)
-	employer := server.CreateShop()
-	user := server.CreateStaff(employer)
+	staffShop := server.CreateShop()
+	user := server.CreateStaff(staffShop)
 	client := server.AsUser(user)
 
 	_, err := service.Remove(t.Context(), user.Email)
 
 	require.NoError(t, err)
-	openConsole(client, employer).RequireStatus(http.StatusForbidden)
+	openConsole(client, staffShop).RequireStatus(http.StatusForbidden)
 }
 
 func TestAddToAnUnknownShopCreatesNoAccount(t *testing.T) {

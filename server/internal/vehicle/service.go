@@ -11,6 +11,7 @@ import (
 	"machipit/server/internal/account"
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/entity"
+	"machipit/server/internal/postgres"
 )
 
 const maxVehiclesPerUser = 20
@@ -35,7 +36,7 @@ func (s *Service) List(ctx context.Context, userID entity.ID) ([]Vehicle, error)
 
 // Save creates or replaces vehicle, regenerates its owner's reminders and returns it as stored.
 func (s *Service) Save(ctx context.Context, vehicle Vehicle) (Vehicle, error) {
-	vehicle.normalize()
+	vehicle = vehicle.normalize()
 	if err := vehicle.validate(); err != nil {
 		return Vehicle{}, err
 	}
@@ -61,11 +62,8 @@ func (s *Service) Delete(ctx context.Context, userID entity.ID, vehicleID uuid.U
 			return err
 		}
 		result := tx.Where("id = ? AND user_id = ?", vehicleID, userID).Delete(&Vehicle{})
-		if result.Error != nil {
-			return fmt.Errorf("delete vehicle %s: %w", vehicleID, result.Error)
-		}
-		if result.RowsAffected == 0 {
-			return apperror.ErrNotFound
+		if err := postgres.RequireAffectedRows(result); err != nil {
+			return fmt.Errorf("delete vehicle %s: %w", vehicleID, err)
 		}
 		return nil
 	})
@@ -82,18 +80,15 @@ func checkVehicleLimit(tx *gorm.DB, vehicle Vehicle) error {
 	return nil
 }
 
-// upsertVehicle returns apperror.ErrNotFound if the ID belongs to another user's vehicle.
+// upsertVehicle returns gorm.ErrRecordNotFound if the ID belongs to another user's vehicle.
 func upsertVehicle(tx *gorm.DB, vehicle Vehicle) error {
 	result := tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"make", "model", "year", "plate", "inspection_due"}),
 		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("vehicles.user_id = excluded.user_id")}},
 	}).Create(&vehicle)
-	if result.Error != nil {
-		return fmt.Errorf("store vehicle %s: %w", vehicle.ID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.ErrNotFound
+	if err := postgres.RequireAffectedRows(result); err != nil {
+		return fmt.Errorf("store vehicle %s: %w", vehicle.ID, err)
 	}
 	return nil
 }

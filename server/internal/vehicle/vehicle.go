@@ -43,10 +43,11 @@ func (v Vehicle) InspectionWindowStart() civil.Date {
 }
 
 // normalize trims the text and replaces a listed make or model with its catalogue name.
-func (v *Vehicle) normalize() {
+func (v Vehicle) normalize() Vehicle {
 	v.Make = catalog.ResolveMake(v.Make).English
 	v.Model = catalog.ResolveModel(v.Model).English
 	v.Plate = strings.TrimSpace(v.Plate)
+	return v
 }
 
 func (v Vehicle) validate() error {

@@ -7,13 +7,13 @@ import (
 
 	"cloud.google.com/go/civil"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"machipit/server/internal/apperror"
 	"machipit/server/internal/catalog"
 	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
 	"machipit/server/internal/photo"
+	"machipit/server/internal/postgres"
 	"machipit/server/internal/shop"
 	"machipit/server/internal/textnorm"
 )
@@ -50,7 +50,7 @@ func (s *Service) Update(ctx context.Context, shopID, recordID entity.ID, draft 
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var current WorkRecord
-		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
+		err := tx.Clauses(postgres.ForUpdate).
 			Take(&current, "id = ? AND shop_id = ?", recordID, shopID).Error
 		if err != nil {
 			return err
@@ -69,11 +69,8 @@ func (s *Service) Update(ctx context.Context, shopID, recordID entity.ID, draft 
 // Delete removes shopID's record recordID.
 func (s *Service) Delete(ctx context.Context, shopID, recordID entity.ID) error {
 	result := s.DB.WithContext(ctx).Delete(&WorkRecord{}, "id = ? AND shop_id = ?", recordID, shopID)
-	if result.Error != nil {
-		return fmt.Errorf("delete work record %s: %w", recordID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.ErrNotFound
+	if err := postgres.RequireAffectedRows(result); err != nil {
+		return fmt.Errorf("delete work record %s: %w", recordID, err)
 	}
 	return nil
 }

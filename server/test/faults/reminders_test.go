@@ -61,7 +61,7 @@ func TestEveryReminderIsDeliveredWhenOneOfTwoInstancesIsKilledMidSweep(t *testin
 	var leaderID string
 	require.NoError(t, f.DB.Raw("SELECT leader_id FROM river_leader").Scan(&leaderID).Error)
 	f.apns.SetResponder(nil)
-	f.startInstance("survivor")
+	f.startInstance("follower")
 
 	leader.Stop(os.Kill)
 	require.InDelta(t, reminderCount/2, f.CountRows("notifications"), reminderCount/4)

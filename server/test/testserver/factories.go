@@ -31,9 +31,9 @@ func (s *Server) CreateOwner(overrides ...func(*account.User)) account.User {
 	return insertRow(s, account.NewUser(uuid.NewString()+"@example.com", locale.English, s.Clock.Now()), overrides)
 }
 
-// CreateStaff inserts a member of employer's staff.
-func (s *Server) CreateStaff(employer shop.Shop) account.User {
-	return s.CreateOwner(func(user *account.User) { user.ShopID = &employer.ID })
+// CreateStaff inserts a member of staffShop's staff.
+func (s *Server) CreateStaff(staffShop shop.Shop) account.User {
+	return s.CreateOwner(func(user *account.User) { user.ShopID = &staffShop.ID })
 }
 
 // CreateVehicle inserts a Prius of owner, without reminders.
