@@ -59,6 +59,9 @@ func (s *Service) insertBooking(tx *gorm.DB, owner account.User, request Request
 	if err != nil {
 		return 0, err
 	}
+	if err := checkRequestLimit(tx, owner.ID, created.CreatedAt); err != nil {
+		return 0, err
+	}
 	if err := tx.Create(&created).Error; err != nil {
 		return 0, fmt.Errorf("insert booking at shop %s: %w", request.ShopID, err)
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machipit/server/internal/booking"
 	"machipit/server/internal/pagination"
 	"machipit/server/test/testserver"
 )
@@ -70,7 +71,9 @@ func TestForgedCursorCausesNoServerError(t *testing.T) {
 		s.CreateCoupon(s.shop)
 		s.CreateWorkRecord(s.shop)
 		s.CreateReview(s.owner, s.shop)
-		s.asOwner.Post("/bookings", s.buildBookingBody()).RequireStatus(http.StatusCreated)
+		// The cancellation also adds a notification for the staff.
+		bookingPath := "/bookings/" + s.CreateBooking(s.vehicle, s.shop, booking.Requested).ID.String()
+		s.asOwner.Patch(bookingPath, object{"status": "cancelled"}).RequireStatus(http.StatusOK)
 	}
 
 	for name, valid := range listPagedRequests(s) {

@@ -33,13 +33,13 @@ func (f *fixture) newBookingRequest(target shop.Shop) testbinary.Request {
 	}}
 }
 
-// bookingBurst is a group of owners who keep booking, and resubmit with the same key after a failure.
+// bookingBurst is a group of clients that keep booking, and resubmit with the same key after a failure.
 type bookingBurst struct {
 	*fixture
 	instance     atomic.Pointer[testbinary.Process]
 	isStopping   atomic.Bool
 	failureCount atomic.Int64
-	owners       sync.WaitGroup
+	clients      sync.WaitGroup
 
 	mutex           sync.Mutex
 	acknowledgedIDs []entity.ID
@@ -50,10 +50,11 @@ func startBookingBurst(t *testing.T) *bookingBurst {
 	target := burst.CreateShop()
 	burst.AsDevice(burst.CreateStaff(target), "staff-phone")
 	burst.instance.Store(burst.startInstance("server"))
+	t.Cleanup(burst.clients.Wait)
 	for range 8 {
-		request := burst.newBookingRequest(target)
-		burst.owners.Go(func() {
+		burst.clients.Go(func() {
 			for !burst.isStopping.Load() && t.Context().Err() == nil {
+				request := burst.newBookingRequest(target)
 				request.IdempotencyKey = uuid.NewString()
 				burst.submitUntilAcknowledged(request)
 			}
@@ -97,7 +98,7 @@ func (b *bookingBurst) injectFault(fault func()) {
 
 func (b *bookingBurst) stopAndAssertEachBookingExistsOnce() {
 	b.isStopping.Store(true)
-	b.owners.Wait()
+	b.clients.Wait()
 
 	var storedIDs, notifiedIDs []entity.ID
 	require.NoError(b.t, b.DB.Table("bookings").Pluck("id", &storedIDs).Error)

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"machipit/server/internal/push"
+	"machipit/server/internal/shop"
 	"machipit/server/test/testbinary"
 	"machipit/server/test/testpush"
 	"machipit/server/test/testserver"
@@ -22,13 +23,18 @@ func dropConnection(http.ResponseWriter, *http.Request) {
 
 // newPushingRequest returns a booking request that causes one push on each platform.
 func (f *fixture) newPushingRequest() testbinary.Request {
+	return f.newBookingRequest(f.createShopWithDevices())
+}
+
+// createShopWithDevices inserts a shop whose staff member has a device on each platform.
+func (f *fixture) createShopWithDevices() shop.Shop {
 	target := f.CreateShop()
 	staff := f.CreateStaff(target)
 	for _, platform := range []string{"ios", "android"} {
 		registration := testserver.Object{"pushToken": staffDeviceTokenPrefix + platform, "pushPlatform": platform}
 		f.AsUser(staff).Patch("/account", registration).RequireStatus(http.StatusOK)
 	}
-	return f.newBookingRequest(target)
+	return target
 }
 
 func (f *fixture) countPushJobs(state string) int {
@@ -68,10 +74,10 @@ func TestHangingAPNsBlocksNeitherRequestsNorFCM(t *testing.T) {
 	const bookingCount = push.MaxConcurrentSends + 10
 	f := newFixture(t)
 	f.apns.SetResponder(hangUntilDisconnected)
-	instance, request := f.startInstance("server"), f.newPushingRequest()
+	instance, target := f.startInstance("server"), f.createShopWithDevices()
 
 	for range bookingCount {
-		require.Equal(t, http.StatusCreated, instance.Send(request).Status)
+		require.Equal(t, http.StatusCreated, instance.Send(f.newBookingRequest(target)).Status)
 	}
 
 	f.waitUntil("FCM has every push", func() bool { return len(f.fcm.Requests()) >= bookingCount })
