@@ -4,6 +4,7 @@ import (
 	"context"
 	"log/slog"
 	"os"
+	"runtime/debug"
 
 	"github.com/spf13/cobra"
 	"gocloud.dev/blob"
@@ -16,6 +17,9 @@ import (
 	"machipit/server/internal/push"
 )
 
+// defaultMemoryLimit makes the runtime collect a decoded photo before the heap has doubled. GOMEMLIMIT overrides it.
+const defaultMemoryLimit = 100 << 20
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
@@ -25,6 +29,9 @@ func newServeCommand() *cobra.Command {
 			settings, err := config.LoadProduction()
 			if err != nil {
 				return err
+			}
+			if os.Getenv("GOMEMLIMIT") == "" {
+				debug.SetMemoryLimit(defaultMemoryLimit)
 			}
 			ctx := command.Context()
 			return withDatabase(ctx, func(database *postgres.Database) error {

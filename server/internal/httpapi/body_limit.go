@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"errors"
 	"net/http"
 
 	"github.com/labstack/echo/v5"
@@ -19,7 +20,7 @@ var errBodyTooLarge = apperror.New(apperror.TooLarge, "body_too_large")
 func limitBody(next echo.HandlerFunc) echo.HandlerFunc {
 	return func(c *echo.Context) error {
 		limit := int64(maxJSONBodyBytes)
-		if c.Path() == "/photos" {
+		if isPhotoUpload(c) {
 			limit = maxPhotoBodyBytes
 		}
 		request := c.Request()
@@ -29,4 +30,10 @@ func limitBody(next echo.HandlerFunc) echo.HandlerFunc {
 		request.Body = http.MaxBytesReader(c.Response(), request.Body, limit)
 		return next(c)
 	}
+}
+
+// isBodyTooLarge reports whether err comes from reading a body past the limit that limitBody set.
+func isBodyTooLarge(err error) bool {
+	_, found := errors.AsType[*http.MaxBytesError](err)
+	return found
 }

@@ -54,6 +54,16 @@ func TestPhotoWithEXIFOrientationIsStoredUpright(t *testing.T) {
 	assert.InDelta(t, 0, getLuminance(stored, 16, 56), 5)
 }
 
+func TestPhotoWithCorruptEXIFIsStoredUnrotated(t *testing.T) {
+	t.Parallel()
+	content := readRotatedPhoto(t)
+	copy(content[bytes.Index(content, []byte("Exif")):], "Exif\x00\x00corrupt")
+
+	full, _ := roundTripPhoto(t, content)
+
+	assert.Equal(t, image.Pt(64, 32), decodePhoto(t, full).Bounds().Size())
+}
+
 func TestStoredPhotoHasNoMetadata(t *testing.T) {
 	t.Parallel()
 	full, thumbnail := roundTripPhoto(t, readRotatedPhoto(t))
@@ -114,6 +124,13 @@ func TestPhotoOverTheByteLimitIsRefused(t *testing.T) {
 	content := make([]byte, 10<<20+1)
 
 	testserver.New(t).AsStaffOfNewShop().UploadPhoto(content).RequireStatus(http.StatusRequestEntityTooLarge)
+}
+
+func TestPhotoOverTheByteLimitIsRefusedWithoutAContentLength(t *testing.T) {
+	t.Parallel()
+	staff := testserver.New(t).AsStaffOfNewShop().WithHeader("Transfer-Encoding", "chunked")
+
+	staff.UploadPhoto(make([]byte, 10<<20+1)).RequireProblem(http.StatusRequestEntityTooLarge, "body_too_large")
 }
 
 func TestFileThatIsNoCompleteJPEGOrPNGIsRefused(t *testing.T) {

@@ -42,6 +42,9 @@ func writeProblem(c *echo.Context, err error) {
 }
 
 func classifyError(err error) (int, *apperror.Error) {
+	if isBodyTooLarge(err) {
+		return http.StatusRequestEntityTooLarge, errBodyTooLarge
+	}
 	if cause, ok := errors.AsType[*apperror.Error](err); ok {
 		return statusByKind[cause.Kind], cause
 	}

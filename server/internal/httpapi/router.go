@@ -34,6 +34,7 @@ func NewRouter(handler *Handler, logger *slog.Logger, trustedProxies []netip.Pre
 		limitBody,
 		handler.identifyCaller,
 		validateRequest,
+		validatePhotoUpload,
 		rejectUnstorableText,
 	)
 	api.RegisterHandlers(router, api.NewStrictHandler(handler, nil))

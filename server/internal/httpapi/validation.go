@@ -25,6 +25,7 @@ func newRequestValidator() (echo.MiddlewareFunc, error) {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}
 	return oapimiddleware.OapiRequestValidatorWithOptions(document, &oapimiddleware.Options{
+		Skipper: isPhotoUpload,
 		Options: openapi3filter.Options{
 			MultiError:         true,
 			KeepValidatedValue: true, // For rejectUnstorableText.
@@ -67,7 +68,7 @@ func requireSession(_ context.Context, input *openapi3filter.AuthenticationInput
 }
 
 func convertFailures(failures openapi3.MultiError) *apperror.Error {
-	if _, ok := errors.AsType[*http.MaxBytesError](failures); ok {
+	if isBodyTooLarge(failures) {
 		return errBodyTooLarge
 	}
 	if errors.Is(failures, apperror.ErrUnauthenticated) {

@@ -2,7 +2,7 @@ package photo
 
 import (
 	"bytes"
-	"fmt"
+	"errors"
 	"image"
 	"image/draw"
 	"image/png"
@@ -36,7 +36,7 @@ type upload struct {
 func readUpload(reader io.Reader) (upload, error) {
 	content, err := io.ReadAll(io.LimitReader(reader, maxByteCount+1))
 	if err != nil {
-		return upload{}, fmt.Errorf("read photo: %w", err)
+		return upload{}, errors.Join(errUnreadable, err)
 	}
 	if len(content) > maxByteCount {
 		return upload{}, errTooLarge
@@ -52,18 +52,38 @@ func readUpload(reader io.Reader) (upload, error) {
 	return upload{content: content, format: format}, nil
 }
 
-// decode returns the opaque pixels. A JPEG's EXIF orientation and colour profile are applied.
-func (u upload) decode() (image.Image, error) {
+// decode returns the upright, opaque pixels, shrunk to at most maxEdge a side.
+// Shrinking comes first, so that no later step copies the full-size image.
+func (u upload) decode(maxEdge int) (image.Image, error) {
 	if u.format == "jpeg" {
-		return imaging.Decode(bytes.NewReader(u.content), imaging.Backends(imaging.GO_IMAGE))
+		return decodeJPEG(u.content, maxEdge)
 	}
-	// imaging.Decode allocates every frame of an animated PNG, which maxPixelCount does not bound.
-	decoded, err := png.Decode(bytes.NewReader(u.content))
+	return decodePNG(u.content, maxEdge)
+}
+
+// decodeJPEG applies the file's colour profile and EXIF orientation.
+func decodeJPEG(content []byte, maxEdge int) (image.Image, error) {
+	decoded, _, err := imaging.DecodeAll(bytes.NewReader(content), imaging.Backends(imaging.GO_IMAGE), imaging.AutoOrientation(false))
 	if err != nil {
 		return nil, err
 	}
-	canvas := image.NewRGBA(decoded.Bounds())
+	resized := imaging.Fit(decoded.SingleFrame(), maxEdge, maxEdge, imaging.CatmullRom)
+	if transform, found := transformByOrientation[readOrientation(decoded.Metadata)]; found {
+		return transform(resized), nil
+	}
+	return resized, nil
+}
+
+// decodePNG draws the image on white.
+func decodePNG(content []byte, maxEdge int) (image.Image, error) {
+	// imaging.Decode allocates every frame of an animated PNG, which maxPixelCount does not bound.
+	decoded, err := png.Decode(bytes.NewReader(content))
+	if err != nil {
+		return nil, err
+	}
+	resized := imaging.Fit(decoded, maxEdge, maxEdge, imaging.CatmullRom)
+	canvas := image.NewRGBA(resized.Bounds())
 	draw.Draw(canvas, canvas.Rect, image.White, image.Point{}, draw.Src)
-	draw.Draw(canvas, canvas.Rect, decoded, image.Point{}, draw.Over)
+	draw.Draw(canvas, canvas.Rect, resized, image.Point{}, draw.Over)
 	return canvas, nil
 }

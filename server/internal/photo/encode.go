@@ -47,11 +47,10 @@ func encodeVariants(ctx context.Context, content io.Reader) (map[Variant][]byte,
 	}
 	defer decodeLock.Release(1)
 
-	decoded, err := source.decode()
+	resized, err := source.decode(fullMaxEdge)
 	if err != nil {
 		return nil, errUnreadable
 	}
-	resized := imaging.Fit(decoded, fullMaxEdge, fullMaxEdge, imaging.CatmullRom)
 	fullFile, err := encodeJPEG(resized, fullQuality)
 	if err != nil {
 		return nil, err

@@ -3,7 +3,9 @@ package photo
 import (
 	"bytes"
 	"context"
+	"io"
 	"testing"
+	"testing/iotest"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -39,4 +41,10 @@ func TestPhotoOfOneRowOrColumnGivesReadableFiles(t *testing.T) {
 			assert.NoError(t, err, variant)
 		}
 	}
+}
+
+func TestInterruptedUploadIsUnreadable(t *testing.T) {
+	_, err := encodeVariants(t.Context(), iotest.ErrReader(io.ErrUnexpectedEOF))
+
+	assert.ErrorIs(t, err, errUnreadable)
 }

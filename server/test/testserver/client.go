@@ -68,6 +68,9 @@ func (c Client) Send(method, path string, body any) Response {
 	}
 	request := httptest.NewRequestWithContext(t.Context(), method, path, bytes.NewReader(content))
 	request.Header = c.header.Clone()
+	if c.header.Get("Transfer-Encoding") == "chunked" {
+		request.ContentLength = -1
+	}
 
 	recorder := httptest.NewRecorder()
 	c.server.Router.ServeHTTP(recorder, request)
