@@ -61,6 +61,17 @@ func TestUnreferencedPhotoIsRemovedAfterADay(t *testing.T) {
 	console.saveProfile(testserver.Object{"photoUrls": []string{photoURL}}).RequireFieldError("photoUrls", "photo_not_attachable")
 }
 
+func TestOneRunRemovesSeveralBatchesOfUnreferencedPhotos(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	insertion := "INSERT INTO photos (id, created_at) SELECT md5(number::text), ? FROM generate_series(1, 450) AS number"
+	require.NoError(t, server.DB.Exec(insertion, testserver.StartTime).Error)
+
+	removeUnreferencedPhotosAfter(t, server, 25*time.Hour)
+
+	assert.Zero(t, server.CountRows("photos"))
+}
+
 func TestUnreferencedPhotoIsKeptForADay(t *testing.T) {
 	t.Parallel()
 	console := newShopConsole(t)

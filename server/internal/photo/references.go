@@ -47,29 +47,41 @@ func RequireAttachable(tx *gorm.DB, shopID entity.ID, photoIDs, attachedIDs []st
 	return nil
 }
 
-// RemoveUnreferenced deletes up to removalBatchSize photos that are over a day old and shown nowhere.
+// RemoveUnreferenced deletes the photos that are over a day old and shown nowhere.
 func (s *Service) RemoveUnreferenced(ctx context.Context) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var candidateIDs []string
-		err := tx.Model(&Photo{}).
-			Clauses(postgres.SkipLocked(postgres.ForUpdate)).
-			Where("created_at < ?", s.Clock.Now().Add(-unreferencedRetention)).Where(isUnreferenced).
-			Limit(removalBatchSize).Pluck("id", &candidateIDs).Error
-		if err != nil {
-			return fmt.Errorf("lock unreferenced photos: %w", err)
-		}
-		if len(candidateIDs) == 0 {
-			return nil
-		}
-
-		// This statement's newer snapshot includes a save that committed before the locks were taken.
+	for {
 		var removed []Photo
-		err = tx.Clauses(clause.Returning{}).Where("id IN ?", candidateIDs).Where(isUnreferenced).Delete(&removed).Error
-		if err != nil {
-			return fmt.Errorf("delete unreferenced photos: %w", err)
+		err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+			if removed, err = deleteUnreferencedRows(tx, s.Clock.Now()); err != nil {
+				return err
+			}
+			return s.deleteFiles(ctx, removed)
+		})
+		if err != nil || len(removed) < removalBatchSize {
+			return err
 		}
-		return s.deleteFiles(ctx, removed)
-	})
+	}
+}
+
+// deleteUnreferencedRows deletes and returns up to removalBatchSize rows.
+func deleteUnreferencedRows(tx *gorm.DB, now time.Time) ([]Photo, error) {
+	var candidateIDs []string
+	err := tx.Model(&Photo{}).Clauses(postgres.SkipLocked(postgres.ForUpdate)).
+		Where("created_at < ?", now.Add(-unreferencedRetention)).Where(isUnreferenced).
+		Limit(removalBatchSize).Pluck("id", &candidateIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock unreferenced photos: %w", err)
+	}
+	if len(candidateIDs) == 0 {
+		return nil, nil
+	}
+
+	// This statement's newer snapshot includes a save that committed before the locks were taken.
+	var removed []Photo
+	if err := tx.Clauses(clause.Returning{}).Where("id IN ?", candidateIDs).Where(isUnreferenced).Delete(&removed).Error; err != nil {
+		return nil, fmt.Errorf("delete unreferenced photos: %w", err)
+	}
+	return removed, nil
 }
 
 func (s *Service) deleteFiles(ctx context.Context, photos []Photo) error {
