@@ -90,3 +90,10 @@ func TestAccountDeletionRemovesOnlyThatUsersRows(t *testing.T) {
 		assert.Equal(t, 1, server.CountRows(table), table)
 	}
 }
+
+func TestAccountResponseIsNotCacheable(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	assert.Equal(t, "no-store", server.AsUser(server.CreateOwner()).Get("/account").Header.Get("Cache-Control"))
+}

@@ -9,8 +9,6 @@ import (
 	"machipit/server/internal/photo"
 )
 
-const immutableCacheControl = "public, max-age=31536000, immutable"
-
 func (h *Handler) UploadPhoto(ctx context.Context, request api.UploadPhotoRequestObject) (api.UploadPhotoResponseObject, error) {
 	shopID, err := getStaffShopID(ctx)
 	if err != nil {

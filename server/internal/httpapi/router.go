@@ -31,6 +31,7 @@ func NewRouter(handler *Handler, logger *slog.Logger, trustedProxies []netip.Pre
 		middleware.Recover(),
 		middleware.SecureWithConfig(middleware.SecureConfig{ContentTypeNosniff: "nosniff"}),
 		middleware.ContextTimeout(requestTimeout),
+		disableCaching,
 		limitBody,
 		handler.identifyCaller,
 		validateRequest,
