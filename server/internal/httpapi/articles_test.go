@@ -12,22 +12,23 @@ import (
 	"machipit/server/test/testserver"
 )
 
-func listArticleIDs(client testserver.Client, path string) (ids []entity.ID) {
-	for _, item := range testserver.Decode[api.ArticleList](client.Get(path)).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
+func TestArticlesAreListedNewestFirst(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	older, newer := server.CreateArticle(), server.CreateArticle()
+
+	assert.Equal(t, []entity.ID{newer.ID, older.ID}, collectIDs(server.AsGuest(), "/articles?language=en"))
 }
 
 func TestArticlesAreListedInTheRequestedLanguage(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	older, newer := server.CreateArticle(), server.CreateArticle()
+	english := server.CreateArticle()
 	japanese := server.CreateArticle(func(row *article.Article) { row.Language = locale.Japanese })
 	client := server.AsGuest().WithHeader("Accept-Language", "ja")
 
-	assert.Equal(t, []entity.ID{japanese.ID}, listArticleIDs(client, "/articles"))
-	assert.Equal(t, []entity.ID{newer.ID, older.ID}, listArticleIDs(client, "/articles?language=en"))
+	assert.Equal(t, []entity.ID{japanese.ID}, collectIDs(client, "/articles?"))
+	assert.Equal(t, []entity.ID{english.ID}, collectIDs(client, "/articles?language=en"))
 }
 
 func TestLanguageWithoutArticlesListsAll(t *testing.T) {
@@ -35,7 +36,7 @@ func TestLanguageWithoutArticlesListsAll(t *testing.T) {
 	server := testserver.New(t)
 	english := server.CreateArticle()
 
-	assert.Equal(t, []entity.ID{english.ID}, listArticleIDs(server.AsGuest(), "/articles?language=ja"))
+	assert.Equal(t, []entity.ID{english.ID}, collectIDs(server.AsGuest(), "/articles?language=ja"))
 }
 
 func TestArticleBodyIsHTML(t *testing.T) {

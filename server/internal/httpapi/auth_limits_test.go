@@ -119,18 +119,30 @@ func TestCodeLimitHoldsAcrossConcurrentIPAddresses(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusNoContent: 5, http.StatusTooManyRequests: 15}, countByStatus)
 }
 
-func TestCodeLimitSaysWhenTheOldestCodeLeavesTheHour(t *testing.T) {
-	t.Parallel()
+// newServerAtTheCodeLimit returns a server that sent five codes, the first 45 minutes ago.
+func newServerAtTheCodeLimit(t *testing.T) *testserver.Server {
 	server := testserver.New(t)
 	for range 5 {
 		receiveSignInCode(server)
 		server.Clock.Advance(9 * time.Minute)
 	}
+	return server
+}
 
-	problem := requestSignInCode(server.AsGuest(), signInEmail).RequireProblem(http.StatusTooManyRequests, "too_many_sign_in_codes")
+func TestCodeLimitStatesTheMinutesToWait(t *testing.T) {
+	t.Parallel()
+	response := requestSignInCode(newServerAtTheCodeLimit(t).AsGuest(), signInEmail)
 
+	problem := response.RequireProblem(http.StatusTooManyRequests, "too_many_sign_in_codes")
 	assert.Equal(t, "Too many codes requested. Try again in 15 min.", problem.Detail)
+}
+
+func TestCodeLimitEndsWhenTheOldestCodeIsAnHourOld(t *testing.T) {
+	t.Parallel()
+	server := newServerAtTheCodeLimit(t)
+
 	server.Clock.Advance(15 * time.Minute)
+
 	requestSignInCode(server.AsGuest(), signInEmail).RequireStatus(http.StatusNoContent)
 }
 

@@ -25,12 +25,26 @@ func TestSubmittedBookingIsListedAsRequested(t *testing.T) {
 	t.Parallel()
 	fixture := newBookingFixture(t)
 
-	created := testserver.Decode[api.Booking](fixture.requestBooking(testserver.Object{"note": " Loan car, please.\n"}))
+	created := testserver.Decode[api.Booking](fixture.requestBooking(nil))
 
 	assert.EqualValues(t, "requested", created.Status)
-	assert.Equal(t, "Loan car, please.", created.Note)
-	assert.WithinDuration(t, testserver.PreferredSlots[2], created.PreferredSlots[2], 0)
 	assert.Equal(t, []api.Booking{created}, testserver.Decode[api.BookingList](fixture.asOwner.Get("/bookings")).Items)
+}
+
+func TestPreferredSlotsKeepTheOrderOfChoice(t *testing.T) {
+	t.Parallel()
+	earliestSlot := testserver.StartTime.Add(time.Hour)
+
+	created := testserver.Decode[api.Booking](newBookingFixture(t).requestBooking(withThirdSlot(earliestSlot)))
+
+	assert.WithinDuration(t, earliestSlot, created.PreferredSlots[2], 0)
+}
+
+func TestBookingNoteIsTrimmed(t *testing.T) {
+	t.Parallel()
+	created := testserver.Decode[api.Booking](newBookingFixture(t).requestBooking(testserver.Object{"note": " Loan car, please.\n"}))
+
+	assert.Equal(t, "Loan car, please.", created.Note)
 }
 
 func TestInvalidSlotIsNamedByIndex(t *testing.T) {

@@ -71,17 +71,7 @@ func getBookingPath(bookingID entity.ID) string {
 }
 
 func listBookingIDs(client testserver.Client, query string) []entity.ID {
-	var ids []entity.ID
-	for path := "/bookings?" + query; ; {
-		page := testserver.Decode[api.BookingList](client.Get(path))
-		for _, item := range page.Items {
-			ids = append(ids, item.ID)
-		}
-		if page.NextCursor == nil {
-			return ids
-		}
-		path = "/bookings?" + query + "&cursor=" + *page.NextCursor
-	}
+	return collectIDs(client, "/bookings?"+query)
 }
 
 func withConfirmedSlot(slot time.Time) func(*booking.Booking) {

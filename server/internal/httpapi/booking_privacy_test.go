@@ -38,18 +38,30 @@ func TestAccountDeletionNotifiesShopOfEachOpenBooking(t *testing.T) {
 	assert.Contains(t, received[0].Body, "Toyota Prius, on Tue, Jan 12, 10:00 was removed")
 }
 
-func TestAccountDeletionLeavesAnonymousReviewThatStillCounts(t *testing.T) {
+func (f bookingFixture) reviewAndDeleteAccount(rating int) {
+	f.asOwner.Post("/reviews", buildReviewBody(f.insertBooking(booking.Completed), rating)).RequireStatus(http.StatusCreated)
+	f.asOwner.Delete("/account").RequireStatus(http.StatusNoContent)
+}
+
+func TestAccountDeletionAnonymizesReviews(t *testing.T) {
 	t.Parallel()
 	fixture := newBookingFixture(t)
-	fixture.asOwner.Post("/reviews", buildReviewBody(fixture.insertBooking(booking.Completed), 2)).RequireStatus(http.StatusCreated)
 
-	fixture.asOwner.Delete("/account").RequireStatus(http.StatusNoContent)
+	fixture.reviewAndDeleteAccount(2)
 
 	anonymous := fixture.listReviews(fixture.AsGuest())[0]
 	assert.Nil(t, anonymous.UserID)
 	assert.Nil(t, anonymous.BookingID)
 	assert.Nil(t, anonymous.AuthorName)
+}
+
+func TestAnonymizedReviewStillCountsInTheRating(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+	fixture.reviewAndDeleteAccount(2)
+
 	fixture.CreateReview(fixture.CreateOwner(), fixture.shop)
+
 	assert.Equal(t, 3.5, fixture.getShop().RatingAvg)
 }
 

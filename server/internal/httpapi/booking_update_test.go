@@ -26,11 +26,19 @@ func TestOwnerSeesConfirmedSlotAndMessage(t *testing.T) {
 	assert.Equal(t, "Bring the key.", *found.ShopMessage)
 }
 
+func TestCancelDeadlineIs24HoursBeforeTheConfirmedSlot(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+
+	found := fixture.getBooking(fixture.insertBooking(booking.Confirmed))
+
+	assert.Equal(t, 24*time.Hour, found.ConfirmedSlot.Sub(*found.CancelDeadline))
+}
+
 func TestCancellationIsAcceptedExactly24HoursAhead(t *testing.T) {
 	t.Parallel()
 	fixture := newBookingFixture(t)
 	bookingID := fixture.insertBooking(booking.Confirmed, withConfirmedSlot(testserver.StartTime.Add(24*time.Hour)))
-	assert.WithinDuration(t, testserver.StartTime, *fixture.getBooking(bookingID).CancelDeadline, 0)
 
 	fixture.asOwner.Patch(getBookingPath(bookingID), cancellationBody).RequireStatus(http.StatusOK)
 }

@@ -78,10 +78,7 @@ func TestShopCouponsAreListedByState(t *testing.T) {
 	console.publishCoupon(testserver.Object{"title": "Inactive", "active": false})
 
 	for state, expected := range map[string][]string{"current": {"Today"}, "scheduled": {"Tomorrow"}, "ended": {"Inactive", "Yesterday"}} {
-		var titles []string
-		for _, item := range console.listCoupons("state=" + state).Items {
-			titles = append(titles, item.Title)
-		}
+		titles := pluckField(console.listCoupons("state="+state).Items, func(item api.Coupon) string { return item.Title })
 		assert.Equal(t, expected, titles, state)
 	}
 }

@@ -38,29 +38,35 @@ func getInbox(client testserver.Client) api.NotificationList {
 }
 
 func listInboxTitles(client testserver.Client) []string {
-	var titles []string
-	for _, item := range getInbox(client).Items {
-		titles = append(titles, item.Title)
+	return pluckField(getInbox(client).Items, func(item api.Notification) string { return item.Title })
+}
+
+// newOwnerWithNotifications returns the client of an owner whose notifications are titled "0", "1" and so on.
+func newOwnerWithNotifications(t *testing.T, notificationCount int) testserver.Client {
+	server := testserver.New(t)
+	user := server.CreateOwner()
+	for index := range notificationCount {
+		sendNotification(t, server, strconv.Itoa(index), user)
 	}
-	return titles
+	return server.AsUser(user)
 }
 
 func TestInboxIsPagedNewestFirst(t *testing.T) {
 	t.Parallel()
-	server := testserver.New(t)
-	user := server.CreateOwner()
-	owner := server.AsUser(user)
-	for index := range 21 {
-		sendNotification(t, server, strconv.Itoa(index), user)
-	}
+	owner := newOwnerWithNotifications(t, 21)
 
 	firstPage := getInbox(owner)
 	lastPage := testserver.Decode[api.NotificationList](owner.Get("/notifications?cursor=" + *firstPage.NextCursor))
 
 	assert.Equal(t, "20", firstPage.Items[0].Title)
 	assert.Equal(t, "0", lastPage.Items[0].Title)
-	assert.Equal(t, 21, lastPage.UnreadCount)
 	assert.Nil(t, lastPage.NextCursor)
+}
+
+func TestUnreadCountCoversEveryPage(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, 21, getInbox(newOwnerWithNotifications(t, 21)).UnreadCount)
 }
 
 func TestNotificationIsWrittenInEachRecipientsLanguage(t *testing.T) {

@@ -125,11 +125,17 @@ func TestUnregisteredDeviceTokenIsRemoved(t *testing.T) {
 	assert.Nil(t, getAccount(owner).PushToken)
 }
 
-func TestRejectedPushIsNotRetriedAndKeepsTheDeviceToken(t *testing.T) {
+func TestRejectedPushIsNotRetried(t *testing.T) {
 	t.Parallel()
-	job, owner := attemptFailingPush(t, push.ErrRejected)
+	job, _ := attemptFailingPush(t, push.ErrRejected)
 
 	assert.Equal(t, "cancelled", job.State)
+}
+
+func TestRejectedPushKeepsTheDeviceToken(t *testing.T) {
+	t.Parallel()
+	_, owner := attemptFailingPush(t, push.ErrRejected)
+
 	assert.Equal(t, new("owner-phone"), getAccount(owner).PushToken)
 }
 

@@ -22,11 +22,7 @@ func listReminders(client testserver.Client) []api.Reminder {
 }
 
 func listReminderTimes(client testserver.Client) []string {
-	var times []string
-	for _, reminder := range listReminders(client) {
-		times = append(times, reminder.FireAt.Format(time.RFC3339))
-	}
-	return times
+	return pluckField(listReminders(client), func(item api.Reminder) string { return item.FireAt.Format(time.RFC3339) })
 }
 
 func TestAcceptanceCheck10SavedVehicleGetsAReminderAtNineInJapan(t *testing.T) {

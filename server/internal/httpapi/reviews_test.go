@@ -67,7 +67,16 @@ func TestStaffCannotReviewTheirOwnShop(t *testing.T) {
 	bookedBeforeJoining := fixture.CreateBooking(fixture.CreateVehicle(fixture.staff), fixture.shop, booking.Completed)
 
 	fixture.asStaff.Post("/reviews", buildReviewBody(bookedBeforeJoining.ID, 5)).RequireProblem(http.StatusForbidden, "own_shop_review")
-	fixture.asStaff.Post("/reviews", buildReviewBody(fixture.insertBooking(booking.Completed), 5)).RequireStatus(http.StatusNotFound)
+}
+
+func TestOnlyTheBookingsOwnerCanReviewIt(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+	body := buildReviewBody(fixture.insertBooking(booking.Completed), 5)
+
+	for _, client := range []testserver.Client{fixture.asStaff, fixture.AsUser(fixture.CreateOwner())} {
+		client.Post("/reviews", body).RequireProblem(http.StatusNotFound, "not_found")
+	}
 }
 
 func TestReviewLengthExcludesSurroundingWhitespace(t *testing.T) {

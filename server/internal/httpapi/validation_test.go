@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"machipit/server/test/testserver"
@@ -44,9 +45,7 @@ func TestInvalidBodyFieldIsNamed(t *testing.T) {
 		{"year", "2020", "invalid_value"},
 		{"inspectionDue", "2027-02-30", "invalid_value"},
 	} {
-		body := testserver.Object{"make": "Toyota", "model": "Prius", "year": 2020, "inspectionDue": "2027-09-30"}
-		body[testCase.field] = testCase.value
-		owner.Put("/vehicles/7b0c7c1e-8f5a-4c57-9d0e-3f1a2b3c4d5e", body).RequireFieldError(testCase.field, testCase.code)
+		putVehicle(owner, uuid.New(), testserver.Object{testCase.field: testCase.value}).RequireFieldError(testCase.field, testCase.code)
 	}
 }
 

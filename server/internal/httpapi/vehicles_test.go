@@ -109,15 +109,24 @@ func TestVehicleLimitHoldsUnderConcurrentSaves(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 20, http.StatusUnprocessableEntity: 5}, countByStatus)
 }
 
-func TestVehicleCanBeEditedAtTheLimit(t *testing.T) {
-	t.Parallel()
+func newOwnerAtTheVehicleLimit(t *testing.T) testserver.Client {
 	server := testserver.New(t)
 	user := server.CreateOwner()
-	owner := server.AsUser(user)
 	for range 20 {
 		server.CreateVehicle(user)
 	}
+	return server.AsUser(user)
+}
 
-	putVehicle(owner, uuid.New(), nil).RequireProblem(http.StatusUnprocessableEntity, "too_many_vehicles")
+func TestVehicleOverTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
+
+	putVehicle(newOwnerAtTheVehicleLimit(t), uuid.New(), nil).RequireProblem(http.StatusUnprocessableEntity, "too_many_vehicles")
+}
+
+func TestVehicleCanBeEditedAtTheLimit(t *testing.T) {
+	t.Parallel()
+	owner := newOwnerAtTheVehicleLimit(t)
+
 	putVehicle(owner, listVehicles(owner)[0].ID, nil).RequireStatus(http.StatusOK)
 }

@@ -2,9 +2,7 @@
 package onboarding_test
 
 import (
-	"bytes"
 	"encoding/json"
-	"io"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -59,7 +57,7 @@ func (i installation) importAreas() string {
 func (i installation) startServer() apiClient {
 	mailServer := testsmtp.Start(i.t)
 	process := testbinary.StartServer(i.t, append(mailServer.Environment(), i.environment...)...)
-	return apiClient{t: i.t, baseURL: process.URL, mailServer: mailServer}
+	return apiClient{t: i.t, process: process, mailServer: mailServer}
 }
 
 func resolvePath(t *testing.T, path string) string {
@@ -70,41 +68,32 @@ func resolvePath(t *testing.T, path string) string {
 
 type apiClient struct {
 	t          *testing.T
-	baseURL    string
+	process    *testbinary.Process
 	mailServer *testsmtp.Server
 	token      string
 }
 
 func (c apiClient) signIn(email string) apiClient {
-	c.postJSON("/auth/code", api.SignInCodeRequest{Email: email})
+	c.post("/auth/code", api.SignInCodeRequest{Email: email})
 	messages := c.mailServer.Messages()
 	code := testsmtp.FindSignInCode(messages[len(messages)-1].Body)
-	c.token = decodeJSON[api.Session](c.t, c.postJSON("/auth/verify", api.SignInRequest{Email: email, Code: code})).Token
+	c.token = decodeJSON[api.Session](c.t, c.post("/auth/verify", api.SignInRequest{Email: email, Code: code})).Token
 	return c
 }
 
 func (c apiClient) get(path string) []byte {
-	return c.sendRequest(http.MethodGet, path, "", nil)
+	return c.sendRequest(http.MethodGet, path, nil)
 }
 
-func (c apiClient) postJSON(path string, body any) []byte {
-	content, err := json.Marshal(body)
-	require.NoError(c.t, err)
-	return c.sendRequest(http.MethodPost, path, "application/json", content)
+func (c apiClient) post(path string, body any) []byte {
+	return c.sendRequest(http.MethodPost, path, body)
 }
 
 // sendRequest requires a 2xx status and returns the response body.
-func (c apiClient) sendRequest(method, path, contentType string, content []byte) []byte {
-	request, err := http.NewRequestWithContext(c.t.Context(), method, c.baseURL+path, bytes.NewReader(content))
-	require.NoError(c.t, err)
-	request.Header = http.Header{"Content-Type": {contentType}, "Authorization": {"Bearer " + c.token}}
-	response, err := http.DefaultClient.Do(request)
-	require.NoError(c.t, err)
-	defer response.Body.Close()
-	body, err := io.ReadAll(response.Body)
-	require.NoError(c.t, err)
-	require.Less(c.t, response.StatusCode, http.StatusMultipleChoices, "%s %s: %s", method, path, body)
-	return body
+func (c apiClient) sendRequest(method, path string, body any) []byte {
+	response := c.process.Send(testbinary.Request{Method: method, Path: path, Token: c.token, Body: body})
+	require.Equal(c.t, 2, response.Status/100, "%s %s: %s", method, path, response.Body)
+	return []byte(response.Body)
 }
 
 func decodeJSON[Body any](t *testing.T, content []byte) (body Body) {

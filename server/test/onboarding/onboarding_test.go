@@ -27,12 +27,12 @@ func (i installation) listShopIDs() []string {
 
 func publishRecordAndCoupon(t *testing.T, staff apiClient) {
 	today := clock.DateInJapan(time.Now())
-	uploadResponse := staff.sendRequest(http.MethodPost, "/photos", "application/octet-stream", testimage.CreateBlankPNG(t, 64, 48))
-	staff.postJSON("/workrecords", api.WorkRecordInput{
+	uploadResponse := staff.post("/photos", testimage.CreateBlankPNG(t, 64, 48))
+	staff.post("/workrecords", api.WorkRecordInput{
 		Layout: "full", Title: "車検整備", Make: "トヨタ", Model: "プリウス", Category: "inspection", PartsCost: 12000, LaborCost: 8000,
 		PerformedOn: today, PhotoUrls: &[]string{decodeJSON[api.Photo](t, uploadResponse).URL},
 	})
-	staff.postJSON("/coupons", api.CouponInput{
+	staff.post("/coupons", api.CouponInput{
 		Purpose: "inspection", Title: "早期予約割引", DiscountType: "amount", Value: 5000, Code: "SHAKEN5000",
 		ValidFrom: today, ValidTo: today.AddDays(30), Active: true,
 	})

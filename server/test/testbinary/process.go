@@ -16,8 +16,7 @@ var listenAddressPattern = regexp.MustCompile(`"address":"([^"]+)"`)
 
 // Process is a running `machipit serve`.
 type Process struct {
-	URL string
-
+	baseURL string
 	t       testing.TB
 	command *exec.Cmd
 	logPath string
@@ -37,7 +36,7 @@ func StartServer(t testing.TB, environment ...string) *Process {
 	require.EventuallyWithT(t, func(attempt *assert.CollectT) {
 		assert.Regexp(attempt, listenAddressPattern, process.ReadLog())
 	}, time.Minute, 20*time.Millisecond, "the server did not start")
-	process.URL = "http://" + listenAddressPattern.FindStringSubmatch(process.ReadLog())[1]
+	process.baseURL = "http://" + listenAddressPattern.FindStringSubmatch(process.ReadLog())[1]
 	return process
 }
 

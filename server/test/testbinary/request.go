@@ -7,7 +7,7 @@ import (
 	"net/http"
 )
 
-// Request is an API call. Body is sent as JSON unless it is nil.
+// Request is an API call. A []byte Body is sent as a file, and any other but nil as JSON.
 type Request struct {
 	Method         string
 	Path           string
@@ -32,17 +32,15 @@ func (p *Process) Send(request Request) Response {
 }
 
 func (p *Process) sendRequest(request Request) (Response, error) {
-	var content bytes.Buffer
-	if request.Body != nil {
-		if err := json.NewEncoder(&content).Encode(request.Body); err != nil {
-			return Response{}, err
-		}
-	}
-	httpRequest, err := http.NewRequestWithContext(p.t.Context(), request.Method, p.URL+request.Path, &content)
+	content, contentType, err := encodeBody(request.Body)
 	if err != nil {
 		return Response{}, err
 	}
-	httpRequest.Header.Set("Content-Type", "application/json")
+	httpRequest, err := http.NewRequestWithContext(p.t.Context(), request.Method, p.baseURL+request.Path, bytes.NewReader(content))
+	if err != nil {
+		return Response{}, err
+	}
+	httpRequest.Header.Set("Content-Type", contentType)
 	if request.Token != "" {
 		httpRequest.Header.Set("Authorization", "Bearer "+request.Token)
 	}
@@ -57,4 +55,12 @@ func (p *Process) sendRequest(request Request) (Response, error) {
 	defer httpResponse.Body.Close()
 	body, err := io.ReadAll(httpResponse.Body)
 	return Response{Status: httpResponse.StatusCode, Body: string(body)}, err
+}
+
+func encodeBody(body any) (content []byte, contentType string, err error) {
+	if file, isFile := body.([]byte); isFile || body == nil {
+		return file, "application/octet-stream", nil
+	}
+	content, err = json.Marshal(body)
+	return content, "application/json", err
 }

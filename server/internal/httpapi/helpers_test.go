@@ -33,10 +33,10 @@ func pluckField[Item, Field any](items []Item, getField func(Item) Field) (field
 	return fields
 }
 
-// collectResultIDs follows the cursors of the search at path to its last page.
-func collectResultIDs(server *testserver.Server, path string) (ids []entity.ID) {
+// collectIDs follows the cursors of the list at path, which has a query string, to its last page.
+func collectIDs(client testserver.Client, path string) (ids []entity.ID) {
 	for pagePath := path; ; {
-		page := testserver.Decode[searchResultPage](server.AsGuest().Get(pagePath))
+		page := testserver.Decode[searchResultPage](client.Get(pagePath))
 		for _, item := range page.Items {
 			ids = append(ids, item.ID)
 		}
@@ -45,4 +45,9 @@ func collectResultIDs(server *testserver.Server, path string) (ids []entity.ID) 
 		}
 		pagePath = path + "&cursor=" + *page.NextCursor
 	}
+}
+
+// collectResultIDs is collectIDs for a guest's search.
+func collectResultIDs(server *testserver.Server, path string) []entity.ID {
+	return collectIDs(server.AsGuest(), path)
 }
