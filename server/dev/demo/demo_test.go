@@ -62,6 +62,15 @@ func TestSeed(t *testing.T) {
 		}
 	})
 
+	t.Run("adjacent oil change records have different covers", func(t *testing.T) {
+		records := testserver.Decode[api.WorkRecordList](guest.Get("/workrecords?category=oil_change&" + nearChiyoda)).Items
+		for index, record := range records[1:] {
+			if record.ThumbnailURL != nil {
+				assert.NotEqual(t, records[index].ThumbnailURL, record.ThumbnailURL, "record %s", record.ID)
+			}
+		}
+	})
+
 	t.Run("the titles that end-to-end tests look for are unique", func(t *testing.T) {
 		expected := []string{"Early inspection deal", "Year-end oil deal", "Rear bumper scratch repaired"}
 		var titles []string

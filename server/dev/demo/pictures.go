@@ -19,6 +19,10 @@ type picture struct {
 	photoID  string
 }
 
+func (p picture) hasPrefix(prefix string) bool {
+	return strings.HasPrefix(p.fileName, prefix)
+}
+
 func (s *seeder) storePictures(ctx context.Context) error {
 	entries, err := artFiles.ReadDir("art")
 	if err != nil {
@@ -40,9 +44,7 @@ func (s *seeder) storePictures(ctx context.Context) error {
 
 // takePhotoID returns the least recently used picture whose file name starts with prefix.
 func (s *seeder) takePhotoID(prefix string) string {
-	return takeNextMatch(s.pictures, func(candidate picture) bool {
-		return strings.HasPrefix(candidate.fileName, prefix)
-	}).photoID
+	return takeNextMatch(s.pictures, func(candidate picture) bool { return candidate.hasPrefix(prefix) }).photoID
 }
 
 func (s *seeder) takePhotoIDs(prefixes []string) []string {

@@ -13,7 +13,8 @@ import (
 
 const (
 	simpleLayoutShare = 0.15
-	closeUpFirstShare = 0.35
+	// Generated records are older than every featured record.
+	minRecordAge, maxRecordAge = 4 * day, 365 * day
 )
 
 // car is a model in the catalogue. Body selects its pictures.
@@ -56,16 +57,27 @@ func (s *seeder) insertWorkRecords() error {
 		row.PhotoIDs = s.takePhotoIDs(featured.Pictures)
 		rows = append(rows, row)
 	}
-	for _, publisher := range s.shops {
-		for range publisher.template.RecordCount {
-			rows = append(rows, s.generateWorkRecord(publisher))
-		}
-	}
-	return insertRows(s.tx, rows)
+	tokyoShops, regionalShops := s.shops[:len(s.data.tokyoShops)], s.shops[len(s.data.tokyoShops):]
+	return insertRows(s.tx, slices.Concat(rows, s.generateWorkRecords(tokyoShops), s.generateWorkRecords(regionalShops)))
 }
 
-// generateWorkRecord returns a random job that publisher offers, older than every featured record.
-func (s *seeder) generateWorkRecord(publisher demoShop) workrecord.WorkRecord {
+// generateWorkRecords returns the records of shops newest first, so that adjacent search results get different covers.
+func (s *seeder) generateWorkRecords(shops []demoShop) []workrecord.WorkRecord {
+	var publishers []demoShop
+	for _, publisher := range shops {
+		publishers = append(publishers, slices.Repeat([]demoShop{publisher}, publisher.template.RecordCount)...)
+	}
+
+	rows := make([]workrecord.WorkRecord, len(publishers))
+	interval := (maxRecordAge - minRecordAge) / time.Duration(len(rows)+1)
+	for index, publisherIndex := range s.random.Perm(len(publishers)) {
+		rows[index] = s.generateWorkRecord(publishers[publisherIndex], s.now.Add(-minRecordAge-time.Duration(index)*interval))
+	}
+	return rows
+}
+
+// generateWorkRecord returns a random job that publisher offers.
+func (s *seeder) generateWorkRecord(publisher demoShop, publishedAt time.Time) workrecord.WorkRecord {
 	model := pickWeighted(s.random, s.data.cars, func(candidate car) int { return candidate.Weight })
 	work := pickWeighted(s.random, s.data.jobs, func(candidate job) int {
 		if !publisher.offersCategory(candidate.Category) {
@@ -74,9 +86,8 @@ func (s *seeder) generateWorkRecord(publisher demoShop) workrecord.WorkRecord {
 		return candidate.Weight
 	})
 	work.PartsCost, work.LaborCost = s.varyCost(work.PartsCost, model), s.varyCost(work.LaborCost, model)
-	age := time.Duration(pickBetween(s.random, 4, 365) * float64(day))
 
-	row := newWorkRecord(publisher, work, model, s.now.Add(-age))
+	row := newWorkRecord(publisher, work, model, publishedAt)
 	if publisher.template.HasNoPhotos || s.random.Float64() < simpleLayoutShare {
 		row.Layout, row.Description = workrecord.LayoutSimple, ""
 	} else {
@@ -87,22 +98,29 @@ func (s *seeder) generateWorkRecord(publisher demoShop) workrecord.WorkRecord {
 
 // varyCost scales baseCost to the model and by a random factor, and rounds it to 100 yen.
 func (s *seeder) varyCost(baseCost int, model car) int {
-	cost := float64(baseCost) * model.PriceFactor * pickBetween(s.random, 0.82, 1.18)
+	// The mean of three uniform samples is bell-shaped, as real prices are.
+	drawFactor := func() float64 { return pickBetween(s.random, 0.7, 1.3) }
+	cost := float64(baseCost) * model.PriceFactor * (drawFactor() + drawFactor() + drawFactor()) / 3
 	return int(math.Round(cost/100)) * 100
 }
 
+// takeJobPhotoIDs returns the job's least recently used picture as the cover, then one from each of its other sets.
 func (s *seeder) takeJobPhotoIDs(work job, model car) []string {
 	var prefixes []string
-	if len(work.Scenes) > 0 {
-		prefixes = append(prefixes, takeNext(work.Scenes)+"-"+model.Body)
+	for _, scene := range work.Scenes {
+		prefixes = append(prefixes, scene+"-"+model.Body)
 	}
 	if work.CloseUp != "" {
 		prefixes = append(prefixes, work.CloseUp)
 	}
-	if s.random.Float64() < closeUpFirstShare {
-		slices.Reverse(prefixes)
+
+	cover := takeNextMatch(s.pictures, func(candidate picture) bool { return slices.ContainsFunc(prefixes, candidate.hasPrefix) })
+	photoIDs := []string{cover.photoID}
+	for _, prefix := range slices.DeleteFunc(prefixes, cover.hasPrefix) {
+		index := slices.IndexFunc(s.pictures, func(candidate picture) bool { return candidate.hasPrefix(prefix) })
+		photoIDs = append(photoIDs, s.pictures[index].photoID)
 	}
-	return s.takePhotoIDs(prefixes)
+	return photoIDs
 }
 
 func newWorkRecord(publisher demoShop, work job, model car, publishedAt time.Time) workrecord.WorkRecord {
