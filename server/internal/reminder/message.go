@@ -9,9 +9,9 @@ import (
 	"machipit/server/internal/vehicle"
 )
 
-// NewMessage returns the reminder for car. It counts the days from today and not from the lead
+// newMessage returns the reminder for car. It counts the days from today and not from the lead
 // day, so the text is true even when the reminder is sent late.
-func NewMessage(car vehicle.Vehicle, today civil.Date) notification.Message {
+func newMessage(car vehicle.Vehicle, today civil.Date) notification.Message {
 	dayCount := car.InspectionDue.DaysSince(today)
 	return notification.Message{
 		Kind:      notification.KindInspectionReminder,

@@ -16,7 +16,7 @@ func renderMessage(daysBeforeDue int, language locale.Language) (title, body str
 		Description:   vehicle.Description{Make: "Toyota", Model: "Prius"},
 		InspectionDue: civil.Date{Year: 2027, Month: time.March, Day: 15},
 	}
-	return NewMessage(car, car.InspectionDue.AddDays(-daysBeforeDue)).Render(language)
+	return newMessage(car, car.InspectionDue.AddDays(-daysBeforeDue)).Render(language)
 }
 
 func TestTitleCountsFromTheDayItIsSent(t *testing.T) {

@@ -74,7 +74,7 @@ func (s *Service) notifyOwners(tx *gorm.DB, vehicles []dueVehicle, now time.Time
 	var rows []notification.Notification
 	for _, due := range vehicles {
 		if slices.Contains(updatedVehicleIDs, due.ID) {
-			rows = append(rows, notification.New(due.User, NewMessage(due.Vehicle, clock.DateInJapan(now)), now))
+			rows = append(rows, notification.New(due.User, newMessage(due.Vehicle, clock.DateInJapan(now)), now))
 		}
 	}
 	return s.Notifications.SendBatch(tx, rows)

@@ -64,7 +64,11 @@ func TestUndeclaredContentTypeIsRefused(t *testing.T) {
 
 func TestUnknownIDIsRefused(t *testing.T) {
 	t.Parallel()
-	for name, valid := range newScenario(newServer(t)).requests {
+	server := newServer(t)
+
+	for name := range newScenario(server).requests {
+		// A new scenario, because saveVehicle creates the vehicle that an unknown id names.
+		valid := newScenario(server).requests[name]
 		for _, change := range valid.listMutations(listUnknownIDs) {
 			if response := valid.applyMutation(change).send(); valid.acceptsUnknownID {
 				assert.Less(t, response.Status, http.StatusInternalServerError, "%s with %s", name, change)
@@ -81,9 +85,9 @@ func TestExtremeValueCausesNoServerError(t *testing.T) {
 	for name := range newScenario(server).requests {
 		valid := newScenario(server).requests[name]
 		valid.send()
-		worksOnce := valid.send().Status >= http.StatusBadRequest
+		isLimited := valid.hasCountLimit || valid.send().Status >= http.StatusBadRequest
 		for _, change := range valid.listMutations(listExtremeValues) {
-			if worksOnce {
+			if isLimited {
 				valid = newScenario(server).requests[name]
 			}
 			assert.Less(t, valid.applyMutation(change).send().Status, http.StatusInternalServerError, "%s with %s", name, change)

@@ -54,6 +54,8 @@ type request struct {
 	access      access
 	// acceptsUnknownID marks a search filter, an upsert or an idempotent deletion, where a missing row is no error.
 	acceptsUnknownID bool
+	// hasCountLimit marks a request that one sender can repeat, but not indefinitely.
+	hasCountLimit bool
 }
 
 func (r request) send() testserver.Response {

@@ -74,7 +74,7 @@ func (s scenario) buildValidRequests() map[string]request {
 		"markNotificationsRead":    {sender: staff, body: object{"id": s.notification.ID}},
 		"saveVehicle":              {sender: owner, parameters: vehicleID, body: vehicleBody, acceptsUnknownID: true},
 		"deleteVehicle":            {sender: owner, parameters: vehicleID, acceptsUnknownID: true},
-		"createBooking":            {sender: owner, body: s.buildBookingBody()},
+		"createBooking":            {sender: owner, body: s.buildBookingBody(), hasCountLimit: true},
 		"getBooking":               {sender: owner, parameters: bookingID},
 		"updateBooking":            {sender: staff, parameters: bookingID, body: object{"status": "confirmed", "confirmedSlot": testserver.PreferredSlots[0]}},
 		"updateBooking to cancel":  {sender: owner, parameters: bookingID, body: object{"status": "cancelled"}},
