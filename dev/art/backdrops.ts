@@ -1,4 +1,4 @@
-import { CREAM, GLASS, SLATE, WHITE, type RoomColors } from './palette';
+import { CREAM, GLASS, type RoomColors, SLATE, WHITE } from './palette';
 import {
   CENTER_X,
   drawAt,
@@ -14,7 +14,7 @@ import {
 /** The y at which objects in the foreground stand. */
 export const GROUND_Y = 246;
 /** The y at which the back wall meets the floor. */
-export const WALL_Y = 222;
+const WALL_Y = 222;
 
 export function drawPendantLamp(): string {
   return groupShapes(

@@ -1,8 +1,9 @@
 import { addHours } from 'date-fns/addHours';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { formatInTimeZone } from 'date-fns-tz';
 import { millisecondsInDay } from 'date-fns/constants';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarDate, Language } from '../services/generated';
 
@@ -25,7 +26,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Returns the instant of `time` (HH:mm) on `date` in Japan. */
 export function toJapanInstant(date: CalendarDate, time = '00:00'): Date {
-  return fromZonedTime(`${date}T${time}:00`, JAPAN_OFFSET);
+  return parseISO(`${date}T${time}${JAPAN_OFFSET}`);
 }
 
 /** Returns the calendar date in Japan at `instant`. */
