@@ -19,7 +19,10 @@ export interface PhotoUploads {
   retryUpload(photo: FailedPhotoDraft): void;
   removePhoto(photo: PhotoDraft): void;
   moveToFront(photo: PhotoDraft): void;
-  /** Resolves once every photo is uploaded. Rejects if one failed or the editor was closed. */
+  /**
+   * Retries the failed uploads that the server did not refuse, and resolves once every photo is
+   * uploaded. Rejects if one fails or the editor was closed.
+   */
   waitForUrls(): Promise<PhotoUrl[]>;
 }
 
@@ -65,6 +68,11 @@ export function usePhotoUploads(
     queue.current = queue.current.then(() => runUpload(id, source));
   }
 
+  function retryUpload({ id, source }: FailedPhotoDraft): void {
+    replacePhoto({ id, source, status: 'uploading' });
+    enqueueUpload(id, source);
+  }
+
   return {
     async addPhotos() {
       try {
@@ -77,13 +85,13 @@ export function usePhotoUploads(
         showErrorToast(t('console.photos.pickFailed'));
       }
     },
-    retryUpload({ id, source }) {
-      replacePhoto({ id, source, status: 'uploading' });
-      enqueueUpload(id, source);
-    },
+    retryUpload,
     removePhoto: (photo) => setPhotos(getOtherPhotos(photo)),
     moveToFront: (photo) => setPhotos([photo, ...getOtherPhotos(photo)]),
     async waitForUrls() {
+      for (const photo of getPhotos()) {
+        if (photo.status === 'failed' && !photo.refusalMessage) retryUpload(photo);
+      }
       await queue.current;
       return toPhotoUrls(getPhotos());
     },

@@ -60,6 +60,10 @@ export function canCancelBooking({ status }: Booking): boolean {
   return status === 'requested' || status === 'confirmed';
 }
 
+export function isBookingUpcoming({ status, isPast }: Booking): boolean {
+  return !isPast && (status === 'requested' || status === 'confirmed');
+}
+
 export function canCompleteBooking({ status, confirmedSlot }: Booking, now: Date): boolean {
   return status === 'confirmed' && !!confirmedSlot && hasSlotPassed(confirmedSlot, now);
 }

@@ -1,6 +1,6 @@
 import { sampleVehicle } from '../../dev/stub/samples';
 import { completedBooking, confirmedBooking } from '../../test/bookingSamples';
-import { suggestNextInspectionDue } from './nextInspection';
+import { findInspectionBooking, suggestNextInspectionDue } from './nextInspection';
 
 test.each([
   ['inside the window', '2027-01-05T01:00:00Z', '2029-02-20'],
@@ -28,4 +28,22 @@ test.each([
   ],
 ])('no due date is suggested for %s', (_, booking, vehicle) => {
   expect(suggestNextInspectionDue(booking, vehicle)).toBeUndefined();
+});
+
+test.each([
+  ['an upcoming inspection', confirmedBooking],
+  ['a completed inspection whose due date is not updated', completedBooking],
+])("%s is the vehicle's inspection booking", (_, booking) => {
+  expect(findInspectionBooking([booking], sampleVehicle)).toBe(booking);
+});
+
+test.each([
+  ['a repair', { service: 'repair' }],
+  ["another vehicle's inspection", { vehicleId: 'another-id' }],
+  ['a declined inspection', { status: 'declined' }],
+  ['an inspection whose day has passed', { isPast: true }],
+])("%s is not the vehicle's inspection booking", (_, overrides) => {
+  expect(
+    findInspectionBooking([{ ...confirmedBooking, ...overrides }], sampleVehicle),
+  ).toBeUndefined();
 });

@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Booking, CalendarDate, Vehicle } from '../services/generated';
+import { isBookingUpcoming } from './bookingRules';
 import { INSPECTION_VALIDITY_YEARS } from './inspectionStatus';
 import { countDaysBetween, toJapanDate } from './japanTime';
 
@@ -24,4 +25,11 @@ export function suggestNextInspectionDue(
   const isInWindow = inspectionWindowStart <= visitDate && visitDate <= inspectionDue;
   const startDate = parseISO(isInWindow ? inspectionDue : visitDate);
   return formatISO(addYears(startDate, INSPECTION_VALIDITY_YEARS), { representation: 'date' });
+}
+
+/** Returns the inspection of `vehicle` that is upcoming, or completed with the due date still to update. */
+export function findInspectionBooking(bookings: Booking[], vehicle: Vehicle): Booking | undefined {
+  return bookings
+    .filter(({ vehicleId, service }) => vehicleId === vehicle.id && service === 'inspection')
+    .find((booking) => isBookingUpcoming(booking) || suggestNextInspectionDue(booking, vehicle));
 }

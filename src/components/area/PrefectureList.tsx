@@ -27,6 +27,16 @@ export function PrefectureList({
   const { t, language } = useLocale();
   const prefecturesQuery = usePrefectures();
 
+  function listPrefectures(listedRegion: Region): Prefecture[] {
+    return prefecturesQuery.data?.filter(({ code }) => isInRegion(code, listedRegion)) ?? [];
+  }
+
+  function selectRegion(nextRegion: Region): void {
+    const [prefecture, ...otherPrefectures] = listPrefectures(nextRegion);
+    onChangeRegion(nextRegion);
+    if (prefecture && otherPrefectures.length === 0) onSelect(prefecture);
+  }
+
   function renderPrefectures(prefectures: Prefecture[]): ReactNode {
     if (prefectures.length === 0) return <Notice message={t('area.noPrefectures')} />;
     return (
@@ -54,14 +64,12 @@ export function PrefectureList({
             key={option}
             label={t(`area.regions.${option}`)}
             isSelected={option === region}
-            onPress={() => onChangeRegion(option)}
+            onPress={() => selectRegion(option)}
           />
         ))}
       </ChipRail>
       <QueryContent isInline query={prefecturesQuery} skeleton={<SkeletonRows />}>
-        {(prefectures) =>
-          renderPrefectures(prefectures.filter(({ code }) => isInRegion(code, region)))
-        }
+        {() => renderPrefectures(listPrefectures(region))}
       </QueryContent>
     </Column>
   );

@@ -19,7 +19,6 @@ async function addFailedPhoto() {
   api.setFault({ kind: 'fail' }, 'POST /photos');
   await pressButton('Add photos');
   await screen.findByRole('button', { name: 'Retry photo 1' });
-  api.clearFaults();
 }
 
 async function submitAndWait() {
@@ -82,11 +81,21 @@ test('an upload that times out during a save blocks that save', async () => {
   expect(getSavedPhotoUrls()).toBeUndefined();
 });
 
-test('a retried photo is saved', async () => {
+test('Retry uploads a failed photo', async () => {
   await openEditor();
   await addFailedPhoto();
+  api.clearFaults();
 
   await pressButton('Retry photo 1');
+
+  expect(await screen.findByText('Cover')).toBeVisible();
+});
+
+test('saving uploads a failed photo again', async () => {
+  await openEditor();
+  await addFailedPhoto();
+  api.clearFaults();
+
   await submitAndWait();
 
   expect(getSavedPhotoUrls()).toEqual([createPhotoUrl(1)]);

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useBookings } from '../../hooks/useBookings';
 import { useInspection } from '../../hooks/useInspection';
 import { useLocale } from '../../hooks/useLocale';
 import { useVehicles } from '../../hooks/useVehicles';
 import type { Vehicle } from '../../services/generated';
+import { flattenPages } from '../../services/queryClient';
 import { useUser } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
+import { findInspectionBooking } from '../../utils/nextInspection';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
@@ -48,8 +51,16 @@ export function InspectionCountdownCard(): ReactNode {
 }
 
 function CountdownCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useNavigation();
   const { t, formatDate, formatCarName } = useLocale();
   const { phase, countdown, progress, openShopSearch } = useInspection(vehicle);
+  const booking = findInspectionBooking(flattenPages(useBookings('all').data), vehicle);
+  const action = booking
+    ? {
+        label: t('reviews.write.viewBooking'),
+        onPress: () => navigation.navigate('BookingDetail', { bookingId: booking.id }),
+      }
+    : { label: t('vehicles.findShop'), onPress: openShopSearch };
   const date = formatDate(
     vehicle.inspectionDue,
     countdown.kind === 'months' ? 'fullDate' : 'monthDay',
@@ -66,7 +77,7 @@ function CountdownCard({ vehicle }: { vehicle: Vehicle }): ReactNode {
             {t(`vehicles.headline.${countdown.kind}`, { count: countdown.count })}
           </AppText>
         </Column>
-        <Chip kind="button" isSelected label={t('vehicles.findShop')} onPress={openShopSearch} />
+        <Chip kind="button" isSelected {...action} />
       </Row>
       <InspectionProgressBar progress={progress} />
       {phase === 'beforeWindow' && (

@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPage, sampleArea } from '../../../dev/stub/samples';
-import { adapters, api, launchApp, pressButton, restartApp, user } from '../../../test/testApp';
+import {
+  adapters,
+  api,
+  launchApp,
+  pressButton,
+  pressRadio,
+  restartApp,
+  user,
+} from '../../../test/testApp';
 
 const launchFirstTime = () => launchApp({ settings: { area: null } });
 
@@ -64,4 +72,16 @@ test('an area chosen from the lists is kept after a restart', async () => {
   await restartApp();
 
   expect(await screen.findByText('Chiyoda-ku, Tokyo')).toBeVisible();
+});
+
+test('a region with one prefecture opens its cities', async () => {
+  api.setResponse(
+    'GET /prefectures',
+    createPage([{ code: '01', name: '北海道', nameEn: 'Hokkaido' }]),
+  );
+  await launchFirstTime();
+
+  await pressRadio('Hokkaido');
+
+  expect(await screen.findByRole('heading', { name: 'Hokkaido' })).toBeVisible();
 });

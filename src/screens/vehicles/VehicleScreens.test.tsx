@@ -36,7 +36,16 @@ async function fillNewVehicleForm() {
 }
 
 describe('on Home', () => {
-  test('the countdown leads to inspection shops', async () => {
+  test('the countdown leads to an inspection that is already requested', async () => {
+    await launchApp({ account: sampleOwner });
+
+    await pressButton('View booking');
+
+    expect(await screen.findByText('Waiting for the shop')).toBeVisible();
+  });
+
+  test('without a booking, the countdown leads to inspection shops', async () => {
+    api.setResponse('GET /bookings', createPage([]));
     await launchApp({ account: sampleOwner });
     await screen.findByText('Inspection in 42 days');
 
