@@ -13,6 +13,7 @@ import {
   type PriceStatistics,
   searchWorkRecords,
   type SearchWorkRecordsData,
+  type WorkCategory,
   type WorkRecord,
   type WorkRecordList,
 } from '../services/generated';
@@ -86,8 +87,8 @@ export function useHomeWorkRecords(): WorkRecordListQuery {
   return useWorkRecordList('homeWorkRecords', { ...origin, radiusKm: MAX_RADIUS_KM });
 }
 
-export function useShopWorkRecords(shopId: string): WorkRecordListQuery {
-  return useWorkRecordList('shopWorkRecords', { shopId });
+export function useShopWorkRecords(shopId: string, category?: WorkCategory): WorkRecordListQuery {
+  return useWorkRecordList('shopWorkRecords', { shopId, category });
 }
 
 /** Opens from a cached list at once, also offline. It stays idle without `id`. */

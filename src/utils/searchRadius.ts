@@ -5,7 +5,7 @@ export const RADIUS_STEPS_KM = [MIN_RADIUS_KM, 3, 5, DEFAULT_RADIUS_KM, 25, MAX_
 
 /** Returns the radius to offer after an empty search, or undefined at the maximum. */
 export function getWiderRadiusKm(radiusKm: number): number | undefined {
-  return RADIUS_STEPS_KM.find((stepKm) => stepKm > radiusKm && stepKm >= DEFAULT_RADIUS_KM);
+  return [DEFAULT_RADIUS_KM, MAX_RADIUS_KM].find((widerKm) => widerKm > radiusKm);
 }
 
 /**

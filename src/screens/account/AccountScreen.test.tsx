@@ -13,7 +13,6 @@ import {
   pressRadio,
   restartApp,
   setOnline,
-  user,
 } from '../../../test/testApp';
 import { darkColors } from '../../theme';
 

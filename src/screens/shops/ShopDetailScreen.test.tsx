@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { sampleShop, sampleStaff } from '../../../dev/stub/samples';
+import { createPage, sampleShop, sampleStaff, sampleWorkRecord } from '../../../dev/stub/samples';
 import { adapters, api, launchApp, pressButton } from '../../../test/testApp';
 
 const openShop = (options) =>
@@ -37,4 +37,17 @@ test('the hours row expands to the whole week', async () => {
   await pressButton(/closed Wed/);
 
   expect(screen.getAllByText('9:00 – 19:00')).toHaveLength(6);
+});
+
+test('records of the searched job are listed before newer ones', async () => {
+  const oilRecord = { ...sampleWorkRecord, id: '12', title: 'Oil record' };
+  const tireRecord = { ...sampleWorkRecord, id: '13', title: 'Tire record' };
+  api.setResponse('GET /workrecords', ({ query }) =>
+    createPage(query.category === 'tires_wheels' ? [tireRecord] : [oilRecord, tireRecord]),
+  );
+
+  await openShop({ params: { shopId: sampleShop.id, category: 'tires_wheels' } });
+
+  const titles = await screen.findAllByText(/^(Oil|Tire) record$/);
+  expect(titles.map(({ props }) => props.children)).toEqual(['Tire record', 'Oil record']);
 });

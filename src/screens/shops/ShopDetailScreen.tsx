@@ -45,7 +45,7 @@ export function ShopDetailScreen({ route }: StackScreenProps<'ShopDetail'>): Rea
             <ShopHeading shop={shop} />
             <ShopInfoCard shop={shop} />
             <ShopCouponsSection shopId={shop.id} />
-            <ShopWorkRecordsSection shopId={shop.id} />
+            <ShopWorkRecordsSection shopId={shop.id} job={route.params} />
             <ShopReviewsSection shopId={shop.id} />
             <ShopServicesSection shop={shop} />
             <ShopLocationSection shop={shop} />
