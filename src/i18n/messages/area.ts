@@ -32,7 +32,7 @@ export const area = defineMessages({
     },
   },
   ja: {
-    headline: '愛車をまかせられるお店が見つかる',
+    headline: '愛車をまかせられる\nお店が見つかる',
     tagline: '実際の費用と口コミで、近くのお店を比較。',
     changeTitle: 'エリアを変更',
     useLocation: '現在地からさがす',

@@ -141,8 +141,7 @@ export const bookings = defineMessages({
     },
     nextInspection: {
       title: 'Set your next inspection',
-      message:
-        'Your {{vehicle}} should next be due on {{date}}. Check it against the new certificate.',
+      message: 'Your {{vehicle}} should next be due on {{date}}. Check it against the new sticker.',
       action: 'Update the due date',
     },
   },
@@ -286,7 +285,8 @@ export const bookings = defineMessages({
     },
     nextInspection: {
       title: '次回の車検を登録しましょう',
-      message: '{{vehicle}}の次回の満了日は{{date}}の見込みです。新しい車検証でご確認ください。',
+      message:
+        '{{vehicle}}の次回の満了日は{{date}}の見込みです。新しい車検シールでご確認ください。',
       action: '満了日を更新する',
     },
   },

@@ -94,7 +94,7 @@ export const shops = defineMessages({
     resultCount_one: '{{radiusKm}} km以内に{{count}}件',
     resultCount_other: '{{radiusKm}} km以内に{{count}}件',
     emptyTitle: '該当するお店がありません。検索範囲を広げてください。',
-    emptyMessage: '{{area}}から{{radiusKm}} km以内には見つかりませんでした。',
+    emptyMessage: '{{area}}から{{radiusKm}} km以内にはありません。',
     searchWithin: '{{radiusKm}} km以内でさがす',
     clearFilters: '条件をクリア',
     map: '地図',
