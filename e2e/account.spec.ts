@@ -1,16 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
-import { ApiClient } from './support/ApiClient';
+import { ApiClient, createUniqueEmail } from './support/ApiClient';
 import { expect, test } from './support/fixtures';
 
 const getCodeBanner = (phone) => phone.getByRole('status', 'Development mail');
+const getCodeField = (phone) => phone.getByRole('textbox', '6-digit code');
 
 /** Requests a code for a new email, and reads it from the preview's banner. */
 async function requestCode(phone) {
-  const email = `${randomUUID()}@example.com`;
+  const email = createUniqueEmail();
   await phone.tapButton('Sign in');
   await phone.fillField('Email', email);
   await phone.tapButton('Send code');
+  await expect(getCodeField(phone)).toBeFocused();
   return {
     email,
     code: await getCodeBanner(phone)
@@ -34,6 +34,7 @@ test('the right code works after a wrong one', async ({ phone }) => {
   const { code } = await requestCode(phone);
   await phone.fillField('6-digit code', code === '000000' ? '111111' : '000000');
   await expect(phone.getByText(/That code isn't right/)).toBeVisible();
+  await expect(getCodeField(phone)).toBeEmpty();
 
   await phone.page.keyboard.type(code);
 

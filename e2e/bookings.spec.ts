@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { PUSH_PERMISSION_KEY } from '../dev/standIns/storageKeys';
 import { formatJapanTime } from '../src/utils/japanTime';
-import { ApiClient } from './support/ApiClient';
+import { ApiClient, createUniqueEmail } from './support/ApiClient';
 import {
   createConfirmedBooking,
   createOwnerWithVehicle,
@@ -11,11 +10,13 @@ import {
   tapTimeChips,
 } from './support/bookings';
 import { expect, test } from './support/fixtures';
-import { Phone } from './support/Phone';
 
 async function openSlotSheet(phone, owner) {
   await phone.launch(`/shops/${getStaffShopId()}`, { client: owner });
   await phone.tapButton('Book');
+  // The vehicles and coupons load after the form and shift the fields below them.
+  await expect(phone.getByRole('radio', /^Aqua/)).toBeChecked();
+  await phone.getByRole('button', /^Add a coupon/).waitFor();
   await phone.tapRadio('Inspection');
   await phone.tapButton(/^1st choice/);
 }
@@ -55,20 +56,16 @@ test('acceptance check 7: duplicate slots', async ({ phone }) => {
   expect((await owner.get('/bookings')).items).toEqual([]);
 });
 
-test('acceptance check 8: staff confirm', async ({ phone: ownerPhone, browser }) => {
+test('acceptance check 8: staff confirm', async ({
+  phone: ownerPhone,
+  secondPhone: staffPhone,
+}) => {
   // The unique model name identifies this request in an inbox that other tests also fill.
   const { owner, booking } = await createRequestedBooking({ model: randomUUID() });
   const secondSlotLabel = formatJapanTime(booking.preferredSlots[1], 'slot', 'en');
-  await ownerPhone.launch(`/bookings/${booking.id}`, { client: owner });
-  await ownerPhone.page.evaluate(
-    (key) => localStorage.setItem(key, 'granted'),
-    PUSH_PERMISSION_KEY,
-  );
-  await ownerPhone.page.reload();
+  await ownerPhone.launch(`/bookings/${booking.id}`, { client: owner, pushPermission: 'granted' });
   await expect(ownerPhone.getByText('Requested')).toBeVisible();
   await expect.poll(async () => (await owner.get('/account')).pushToken).toBeTruthy();
-  const staffContext = await browser.newContext();
-  const staffPhone = new Phone(await staffContext.newPage());
   await staffPhone.launch('/console', { client: ApiClient.forTestLogin('staff') });
 
   await openInboxRequest(staffPhone, booking);
@@ -81,7 +78,6 @@ test('acceptance check 8: staff confirm', async ({ phone: ownerPhone, browser })
   ).toBeVisible();
   await expect(ownerPhone.getByText('Confirmed')).toBeVisible();
   await expect(ownerPhone.getByRole('heading', secondSlotLabel)).toBeVisible();
-  await staffContext.close();
 });
 
 test('acceptance check 9: late cancel', async ({ phone }) => {
@@ -109,9 +105,7 @@ test('acceptance check 12: offline cache', async ({ phone }) => {
   const { owner, booking } = await createRequestedBooking();
   await phone.launch('/bookings', { client: owner });
   await expect(phone.getByRole('button', 'Cancel')).toBeEnabled();
-  await phone.page.waitForFunction(() =>
-    localStorage.getItem('machipit.queryCache')?.includes('"view":"all"'),
-  );
+  await phone.waitUntilCached('"view":"all"');
 
   await phone.setOffline(true);
   await phone.page.reload();
@@ -125,7 +119,7 @@ test('a guest who taps Use in booking signs in and lands on the form with the co
   phone,
 }) => {
   const guest = new ApiClient();
-  const email = `${randomUUID()}@example.com`;
+  const email = createUniqueEmail();
   const { items: coupons } = await guest.get(`/coupons?shopId=${getStaffShopId()}`);
   const coupon = coupons.find(({ code }) => code === 'SHAKEN5000');
   await phone.launch(`/coupons/${coupon.id}`);

@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiClient } from './support/ApiClient';
-import { expect, test as base } from './support/fixtures';
-import { Phone } from './support/Phone';
+import { expect, test } from './support/fixtures';
 import { pickPhotos } from './support/photos';
-
-const test = base.extend({
-  guestPhone: async ({ browser }, provide) => {
-    const page = await browser.newPage();
-    await provide(new Phone(page));
-    await page.close();
-  },
-});
 
 const createUniqueTitle = (prefix) => `${prefix} ${randomUUID().slice(0, 8)}`;
 
 test('a guest finds a record with its photo from publication until deletion', async ({
   phone,
-  guestPhone,
+  secondPhone: guestPhone,
 }) => {
   const title = createUniqueTitle('Full repaint');
   await phone.launch('/console', { client: ApiClient.forTestLogin('staff') });
@@ -53,7 +44,7 @@ test('a guest finds a record with its photo from publication until deletion', as
 
 test('a guest finds a coupon from publication until deactivation', async ({
   phone,
-  guestPhone,
+  secondPhone: guestPhone,
 }) => {
   const title = createUniqueTitle('Repair week');
   await phone.launch('/console', { client: ApiClient.forTestLogin('staff') });

@@ -2,6 +2,7 @@ import { sampleArticle } from '../dev/stub/samples';
 import { addCalendarDays, toJapanDate } from '../src/utils/japanTime';
 import { formatYen } from '../src/utils/numbers';
 import { ApiClient } from './support/ApiClient';
+import { getStaffShopId } from './support/bookings';
 import { expect, test } from './support/fixtures';
 
 async function searchPriusScratchRepairs(phone) {
@@ -11,6 +12,8 @@ async function searchPriusScratchRepairs(phone) {
   await phone.fillField('Search make or model', 'ぷりうす');
   await phone.tapButton('Toyota Prius');
   await phone.tapButton('Dents');
+  // The statistics load separately and shift the rows below them.
+  await phone.getByText(/^¥[\d,]+ – ¥[\d,]+$/).waitFor();
 }
 
 test('acceptance check 4: work record total', async ({ phone }) => {
@@ -24,7 +27,7 @@ test('acceptance check 4: work record total', async ({ phone }) => {
 
 test('acceptance check 5: expired coupon', async ({ phone }) => {
   const staff = ApiClient.forTestLogin('staff');
-  const { items } = await staff.get(`/shops/${staff.session.user.shopId}/coupons?state=ended`);
+  const { items } = await staff.get(`/shops/${getStaffShopId()}/coupons?state=ended`);
   const yesterday = addCalendarDays(toJapanDate(new Date()), -1);
   // The demo coupon's validTo is the day before the seed, and Japan's date can change during a run.
   const expiredCoupon = items.find(({ active, validTo }) => active && validTo <= yesterday);
@@ -34,17 +37,16 @@ test('acceptance check 5: expired coupon', async ({ phone }) => {
 
   await phone.tapRadio('Coupons');
 
+  // A current coupon of the same shop shows that the results have loaded.
   await expect(
-    phone.getByRole('button', new RegExp(expiredCoupon.shop.name)).first(),
+    phone.getByRole('button', new RegExp(`Early inspection deal ${expiredCoupon.shop.name}`)),
   ).toBeVisible();
   await expect(phone.getByText(expiredCoupon.title)).toHaveCount(0);
 });
 
 test("the typical total is the server's figure for the chosen car and job", async ({ phone }) => {
-  const guest = new ApiClient();
-  const { lat, lng } = await guest.get('/areas/13101');
-  const query = { lat, lng, make: 'Toyota', model: 'Prius', category: 'scratch_dent' };
-  const { distribution } = await guest.get(`/price-statistics?${new URLSearchParams(query)}`);
+  const query = { make: 'Toyota', model: 'Prius', category: 'scratch_dent' };
+  const { distribution } = await new ApiClient().getNearChiyoda('/price-statistics', query);
 
   await searchPriusScratchRepairs(phone);
 

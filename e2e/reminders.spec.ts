@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { ApiClient } from './support/ApiClient';
 import { test } from './support/clockServer';
 import { expect } from './support/fixtures';
+import { createVehicle } from './support/vehicles';
 
 test.describe.configure({ mode: 'default' });
 
@@ -36,34 +35,36 @@ test('acceptance check 10: reminder scheduling', async ({ phone, setClock, clock
 
   await addPriusDueSeptember30(phone, '2025');
 
-  expect(await listFireTimes(client)).toEqual([new Date('2025-08-31T09:00:00+09:00')]);
+  // The app saves the lead days in the background.
+  await expect.poll(() => listFireTimes(client)).toEqual([new Date('2025-08-31T09:00:00+09:00')]);
   await phone.tapButton(/^Reminders are on/);
   await expect(phone.getByText('Aug 31, 2025 · 9:00')).toBeVisible();
 });
 
-test('a reminder travels from the worker to the open app', async ({
-  phone,
-  setClock,
-  clockServerUrl,
-}) => {
-  await setClock('2025-08-31T08:59:00+09:00');
-  const client = await ApiClient.signIn(undefined, clockServerUrl);
-  await client.send('PUT', `/vehicles/${randomUUID()}`, {
-    make: 'Toyota',
-    model: 'Prius',
-    year: 2020,
-    inspectionDue: '2025-09-30',
+test.describe('a reminder that fires while the app is open', () => {
+  test.beforeEach(async ({ phone, setClock, clockServerUrl }) => {
+    await setClock('2025-08-31T08:59:00+09:00');
+    const client = await ApiClient.signIn(undefined, clockServerUrl);
+    await createVehicle(client, { inspectionDue: '2025-09-30' });
+    await phone.launch('/account/notifications', { client });
+    await phone.tapButton('Allow');
+    await expect.poll(() => client.get('/account')).toHaveProperty('pushToken');
+    await phone.tapButton('Back');
   });
-  await phone.launch('/account/notifications', { client });
-  await phone.tapButton('Allow');
-  await expect.poll(() => client.get('/account')).toHaveProperty('pushToken');
-  await phone.tapButton('Back');
 
-  await setClock('2025-08-31T09:00:00+09:00');
+  test('counts as unread', async ({ phone, setClock }) => {
+    await setClock('2025-08-31T09:00:00+09:00');
 
-  await expect(phone.getByRole('button', 'Notifications, 1 unread')).toBeVisible();
-  await phone.tapButton(/^Inspection due in 30 days/);
-  await expect(phone.getByText('30 days left')).toBeVisible();
+    await expect(phone.getByRole('button', 'Notifications, 1 unread')).toBeVisible();
+  });
+
+  test('opens the vehicle from its toast', async ({ phone, setClock }) => {
+    await setClock('2025-08-31T09:00:00+09:00');
+
+    await phone.tapButton(/^Inspection due in 30 days/);
+
+    await expect(phone.getByText('30 days left')).toBeVisible();
+  });
 });
 
 test.describe('on a phone in Los Angeles', () => {

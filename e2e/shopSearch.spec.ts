@@ -52,9 +52,7 @@ test('the first result of the Inspection tile opens the nearest inspection shop'
 
 test('the last results show after an offline restart', async ({ phone }) => {
   await phone.launch('/search');
-  await phone.page.waitForFunction(() =>
-    localStorage.getItem('machipit.queryCache')?.includes('shopSearch'),
-  );
+  await phone.waitUntilCached('shopSearch');
 
   await phone.setOffline(true);
   await phone.page.reload();

@@ -2,6 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { API_URL } from './environment';
 
+export const CHIYODA_AREA_ID = '13101';
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
 /** Calls the real API, to prepare and inspect what a test does through the screens. */
 export class ApiClient {
   constructor(
@@ -10,7 +16,7 @@ export class ApiClient {
   ) {}
 
   /** Signs in with the emailed code. Without `email`, it creates a new owner. */
-  static async signIn(email = `${randomUUID()}@example.com`, baseUrl = API_URL) {
+  static async signIn(email = createUniqueEmail(), baseUrl = API_URL) {
     const guest = new ApiClient(undefined, baseUrl);
     await guest.send('POST', '/auth/code', { email });
     const code = await guest.readSignInCode(email);
@@ -45,9 +51,14 @@ export class ApiClient {
     return items[0].body.match(/\d{6}/)[0];
   }
 
+  /** Sends a GET request with `query` and the position of Chiyoda-ku. */
+  async getNearChiyoda(path, query = {}) {
+    const { lat, lng } = await this.get(`/areas/${CHIYODA_AREA_ID}`);
+    return this.get(`${path}?${new URLSearchParams({ lat, lng, ...query })}`);
+  }
+
   /** Returns the first page of a search, such as '/shops', around Chiyoda-ku. */
   async searchNearChiyoda(path, query = {}) {
-    const { lat, lng } = await this.get('/areas/13101');
-    return (await this.get(`${path}?${new URLSearchParams({ lat, lng, ...query })}`)).items;
+    return (await this.getNearChiyoda(path, query)).items;
   }
 }

@@ -1,5 +1,5 @@
-import { SESSION_TOKEN_KEY } from '../../dev/standIns/storageKeys';
-import { ApiClient } from './ApiClient';
+import { PUSH_PERMISSION_KEY, SESSION_TOKEN_KEY } from '../../dev/standIns/storageKeys';
+import { ApiClient, CHIYODA_AREA_ID } from './ApiClient';
 import { API_URL } from './environment';
 
 const OFFLINE_FLAG_KEY = 'e2e.isOffline';
@@ -8,8 +8,11 @@ const OFFLINE_FLAG_KEY = 'e2e.isOffline';
 export class Phone {
   constructor(readonly page) {}
 
-  /** Opens `path` as an installed app whose area is already chosen, signed in when `client` is given. */
-  async launch(path = '/', { client, areaId = '13101' } = {}) {
+  /**
+   * Opens `path` as an installed app whose area is already chosen, signed in when `client` is given.
+   * `pushPermission` is 'granted' or 'denied'. Without it, the permission is undetermined.
+   */
+  async launch(path = '/', { client, areaId = CHIYODA_AREA_ID, pushPermission } = {}) {
     const area = await new ApiClient().get(`/areas/${areaId}`);
     const entries = { 'machipit.settings': JSON.stringify({ version: 1, state: { area } }) };
     if (client) {
@@ -19,6 +22,7 @@ export class Phone {
       });
       entries[SESSION_TOKEN_KEY] = client.session.token;
     }
+    if (pushPermission) entries[PUSH_PERMISSION_KEY] = pushPermission;
     await this.page.addInitScript((initialEntries) => {
       if (window === window.top && localStorage.length === 0)
         Object.assign(localStorage, initialEntries);
@@ -55,6 +59,14 @@ export class Phone {
 
   answerDialog(buttonName) {
     return this.page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
+  }
+
+  /** Waits until the stored query cache contains `text`. The app throttles its writes. */
+  waitUntilCached(text) {
+    return this.page.waitForFunction(
+      (expectedText) => localStorage.getItem('machipit.queryCache')?.includes(expectedText),
+      text,
+    );
   }
 
   /** Cuts the API off but keeps the bundle reachable, so that a reload acts as an offline restart. */

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { addHours } from 'date-fns/addHours';
 
-import { addCalendarDays, toJapanDate } from '../../src/utils/japanTime';
 import { ApiClient } from './ApiClient';
+import { createVehicle } from './vehicles';
 
 export function getStaffShopId() {
   return ApiClient.forTestLogin('staff').session.user.shopId;
@@ -15,15 +13,9 @@ export async function findDemoBooking(status) {
   return items.find((booking) => booking.status === status);
 }
 
-export async function createOwnerWithVehicle(model = 'Aqua') {
+export async function createOwnerWithVehicle(model) {
   const owner = await ApiClient.signIn();
-  const vehicle = await owner.send('PUT', `/vehicles/${randomUUID()}`, {
-    make: 'Toyota',
-    model,
-    year: 2020,
-    inspectionDue: addCalendarDays(toJapanDate(new Date()), 200),
-  });
-  return { owner, vehicle };
+  return { owner, vehicle: await createVehicle(owner, { model }) };
 }
 
 /** Requests an inspection at the test staff's shop, as a new owner. */

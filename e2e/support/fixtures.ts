@@ -28,23 +28,34 @@ async function findAccessibilityViolations(page) {
   );
 }
 
+/** Fails the test on an uncaught or logged error in the app. */
+async function providePhone(page, provide) {
+  const pageErrors = [];
+  page.on('pageerror', (error) => pageErrors.push(error.message));
+  page.on('console', (message) => {
+    const isNetworkFailure = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isNetworkFailure) pageErrors.push(message.text());
+  });
+  // Without its socket, Metro's refresh indicator never covers the app.
+  await page.routeWebSocket('**/hot', () => {});
+  await provide(new Phone(page));
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  expect(pageErrors).toEqual([]);
+}
+
 export const test = base.extend({
   hasLongNames: [false, { option: true }],
 
-  /** Fails the test on an uncaught or logged error in the app. */
   phone: async ({ page, hasLongNames }, provide) => {
-    const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
-    page.on('console', (message) => {
-      const isNetworkFailure = message.text().startsWith('Failed to load resource');
-      if (message.type() === 'error' && !isNetworkFailure) pageErrors.push(message.text());
-    });
-    // Without its socket, Metro's refresh indicator never covers the app.
-    await page.routeWebSocket('**/hot', () => {});
     if (hasLongNames) await lengthenNames(page);
-    await provide(new Phone(page));
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    expect(pageErrors).toEqual([]);
+    await providePhone(page, provide);
+  },
+
+  /** Another user's phone, with its own storage. */
+  secondPhone: async ({ browser }, provide) => {
+    const page = await browser.newPage();
+    await providePhone(page, provide);
+    await page.close();
   },
 
   /** The app's translator, in the project's language. */

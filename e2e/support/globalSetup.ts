@@ -1,11 +1,21 @@
+import { request } from '@playwright/test';
+
 import { ApiClient } from './ApiClient';
 import { APP_URL } from './environment';
 
-/** Metro builds on the first request, which takes longer than a test may. */
+const BUILD_TIMEOUT_MS = 900_000;
+
+/** Metro builds on the first request, which can exceed the timeouts of a test and of Node's fetch. */
 async function buildAppBundle() {
-  const html = await (await fetch(APP_URL)).text();
+  const metro = await request.newContext({
+    baseURL: APP_URL,
+    timeout: BUILD_TIMEOUT_MS,
+    failOnStatusCode: true,
+  });
+  const html = await (await metro.get('/')).text();
   const [, bundlePath] = html.match(/<script src="([^"]+)"/);
-  await (await fetch(new URL(bundlePath, APP_URL))).arrayBuffer();
+  await metro.get(bundlePath);
+  await metro.dispose();
 }
 
 /** Signs the test logins in once, since a new code for an email replaces the previous one. */
