@@ -34,15 +34,24 @@ async function sendRequest(request: Request): Promise<Response> {
   request.headers.set('Accept-Language', i18n.language);
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  const signal = AbortSignal.any([request.signal, timeout.signal]);
   try {
-    const response = await fetch(request, {
-      signal: AbortSignal.any([request.signal, timeout.signal]),
-    });
-    const body = await response.text();
+    const response = await fetch(request, { signal });
+    const body = await readBody(response, signal);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** On Android, expo/fetch's `text()` never settles once the download has failed or been aborted. */
+function readBody(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = (): void => reject(new Error('Reading the response body was aborted'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    response.text().then(resolve, reject);
+  });
 }
 
 /** Resolves a path from an API response, such as a photo URL, against the API's base URL. */
