@@ -16,6 +16,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layout, Row } from './Layout';
 import type { Action } from './Notice';
+import { SheetContainer } from './SheetHost';
 import { TextButton } from './TextButton';
 
 /** True inside a Sheet, where text fields need the sheet's own input component. */
@@ -79,6 +80,7 @@ export function Sheet({
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
+      containerComponent={SheetContainer}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       backdropComponent={SheetBackdrop}
