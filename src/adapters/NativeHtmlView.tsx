@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 
+import { useBottomInset } from '../contexts/BottomInsetContext';
 import type { HtmlViewProps } from './types';
 
 /** The URL under which iOS loads `source.html`. Android does not ask before loading it. */
 const DOCUMENT_URL = 'about:blank';
 
 export function NativeHtmlView({ html, title, onPressLink }: HtmlViewProps): ReactNode {
+  const bottomInset = useBottomInset();
+
   function shouldStartLoad({ url }: WebViewNavigation): boolean {
     if (url.startsWith('https://')) onPressLink(url);
     return url === DOCUMENT_URL;
@@ -24,6 +27,7 @@ export function NativeHtmlView({ html, title, onPressLink }: HtmlViewProps): Rea
       // A link preview and a second window would each load a page inside the app.
       allowsLinkPreview={false}
       setSupportMultipleWindows={false}
+      containerStyle={{ marginBottom: bottomInset }}
       style={styles.webView}
     />
   );

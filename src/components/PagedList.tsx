@@ -3,6 +3,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { useBottomInset } from '../contexts/BottomInsetContext';
 import { useLocale } from '../hooks/useLocale';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { flattenPages, type Page } from '../services/queryClient';
@@ -37,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const items = useMemo(() => flattenPages(query.data), [query.data]);
   const refreshProps = usePullToRefresh(query.refetch);
+  const paddingBottom = spacing.lg + bottomPadding + useBottomInset();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -69,7 +71,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ padding: spacing.lg, paddingBottom: spacing.lg + bottomPadding }}
+      contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
     />
   );
 }
@@ -88,11 +90,9 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactNode
 
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.primary}
-        style={styles.footer}
-      />
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.footer}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      </View>
     );
   }
   if (!query.isFetchNextPageError) return null;

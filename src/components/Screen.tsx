@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomInsetContext } from '../contexts/BottomInsetContext';
 import { createThemedStyles, spacing } from '../theme';
 import { layout } from './Layout';
 import type { QueryState } from './QueryContent';
@@ -25,10 +26,12 @@ export function Screen({ header, query, footer, children }: ScreenProps): ReactN
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
+    <View style={styles.screen}>
       {header}
       <StatusBanner query={query} />
-      <View style={layout.fill}>{children}</View>
+      <BottomInsetContext value={footer ? 0 : bottomInset}>
+        <View style={layout.fill}>{children}</View>
+      </BottomInsetContext>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useNow } from '../contexts/ClockContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useLocale } from '../hooks/useLocale';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { toJapanDate } from '../utils/japanTime';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -50,11 +50,7 @@ function LastUpdated({ updatedAt }: { updatedAt: Date }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   offline: {
-    // The banner extends under the header, behind a BrandHeader's rounded corners.
-    zIndex: -1,
-    marginTop: -radii.sheet,
-    paddingTop: radii.sheet + spacing.sm,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.inverseSurface,
   },
