@@ -21,3 +21,11 @@ test('the language setting reaches the screens and the API', async () => {
   expect(await screen.findByText('10 km以内に1件')).toBeVisible();
   expect(api.getRequests('GET /shops')[0].headers.get('Accept-Language')).toBe('ja');
 });
+
+test('the appearance setting reaches the native views', async () => {
+  adapters.setNativeAppearance = jest.fn();
+
+  await launchApp({ settings: { appearance: 'dark' } });
+
+  expect(adapters.setNativeAppearance).toHaveBeenLastCalledWith('dark');
+});

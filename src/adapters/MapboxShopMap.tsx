@@ -54,36 +54,45 @@ export function MapboxShopMap({
 
   return (
     <View style={layout.fill}>
-      <MapView
-        style={[StyleSheet.absoluteFill, { pointerEvents: isInteractive ? 'auto' : 'none' }]}
-        initialRegion={{
-          ...toLatLng(center),
-          latitudeDelta: corner.lat - center.lat,
-          longitudeDelta: corner.lng - center.lng,
-        }}
-        mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-        scrollEnabled={isInteractive}
-        zoomEnabled={isInteractive}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        onPress={handleMapPress}
-      >
-        <UrlTile urlTemplate={buildTileUrlTemplate(isDark)} shouldReplaceMapContent zIndex={-1} />
-        {radiusKm !== undefined && (
-          <Circle center={toLatLng(center)} radius={radiusKm * 1000} strokeColor={colors.primary} />
-        )}
-        {pins.map((pin) => (
-          <Marker
-            key={pin.id}
-            coordinate={toLatLng(pin)}
-            accessibilityLabel={pin.name}
-            pinColor={pin.id === selectedPinId ? colors.gold : colors.brand}
-            stopPropagation
-            onPress={() => onPressPin?.(pin.id)}
-          />
-        ))}
-      </MapView>
+      {/* Android's MapView ignores `pointerEvents`, so its parent blocks the touches. */}
+      <View style={[layout.fill, { pointerEvents: isInteractive ? 'auto' : 'none' }]}>
+        <MapView
+          style={StyleSheet.absoluteFill}
+          initialRegion={{
+            ...toLatLng(center),
+            latitudeDelta: corner.lat - center.lat,
+            longitudeDelta: corner.lng - center.lng,
+          }}
+          mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+          scrollEnabled={isInteractive}
+          zoomEnabled={isInteractive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          onPress={handleMapPress}
+        >
+          <UrlTile urlTemplate={buildTileUrlTemplate(isDark)} shouldReplaceMapContent zIndex={-1} />
+          {radiusKm !== undefined && (
+            <Circle
+              center={toLatLng(center)}
+              radius={radiusKm * 1000}
+              strokeColor={colors.primary}
+            />
+          )}
+          {pins.map((pin) => (
+            <Marker
+              key={pin.id}
+              coordinate={toLatLng(pin)}
+              // The native pin takes its screen reader label from `title` only.
+              title={pin.name}
+              pinColor={pin.id === selectedPinId ? colors.gold : colors.brand}
+              stopPropagation
+              onPress={() => onPressPin?.(pin.id)}
+            />
+          ))}
+        </MapView>
+      </View>
       <MapboxAttribution />
     </View>
   );

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import * as Linking from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { BlankMap } from '../components/map/BlankMap';
 import { expoLocationProvider } from './expoLocationProvider';
@@ -17,6 +18,8 @@ export function createDeviceAdapters(): Adapters {
     getCurrentTime: () => new Date(),
     onConnectivityChange: onNetInfoChange,
     requestConfirmation: requestAlertConfirmation,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     tokenStorage: secureTokenStorage,
     locationProvider: expoLocationProvider,
     pushGateway: expoPushGateway,

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { onNetInfoChange } from './onNetInfoChange';
 
@@ -13,4 +14,13 @@ test.each([
   onNetInfoChange(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('the connection is read again on a return to the foreground', () => {
+  onNetInfoChange(jest.fn());
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  onAppStateChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

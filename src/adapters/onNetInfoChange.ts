@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Unsubscribe } from './types';
 
@@ -6,5 +7,16 @@ import type { Unsubscribe } from './types';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export function onNetInfoChange(listener: (isOnline: boolean) => void): Unsubscribe {
-  return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+  const unsubscribeNetInfo = NetInfo.addEventListener((state) =>
+    listener(state.isConnected !== false),
+  );
+  // iOS reports no change that happened while the app was in the background.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+
+  return () => {
+    unsubscribeNetInfo();
+    appStateSubscription.remove();
+  };
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { PushData, PushPlatform } from '../services/generated';
+import type { Settings } from '../stores/settingsStore';
 import type { Position } from '../utils/distance';
 
 export type Unsubscribe = () => void;
@@ -89,6 +90,8 @@ export interface Adapters {
   getCurrentTime(): Date;
   onConnectivityChange(listener: (isOnline: boolean) => void): Unsubscribe;
   requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
+  /** Applies the setting to alerts, pickers and system bars. Omitted where there are none. */
+  setNativeAppearance?(appearance: Settings['appearance']): void;
   tokenStorage: TokenStorage;
   locationProvider: LocationProvider;
   pushGateway: PushGateway;

@@ -11,6 +11,9 @@ import {
   useTheme,
 } from '../theme';
 
+/** Text grows to 200%, but a title or price stops at this size so that it still fits one line. */
+const MAX_SCALED_FONT_SIZE = 38;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -43,7 +46,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / size.fontSize)}
       style={[size, font, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { radii, spacing, type Tone, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -24,6 +25,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'accent', icon, action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const isProblem = tone === 'danger' || tone === 'warning';
+  useVoiceOverAnnouncement(isProblem ? message : undefined);
 
   return (
     <Row

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -14,6 +15,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** On Android, `selectionAsync` runs the vibrator even when the user has turned touch feedback off. */
+function playPressHaptics(): Promise<void> {
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.selectionAsync();
+}
+
 /** The base of every control: a button role and visible press feedback. */
 export function Touchable({
   onPress,
@@ -22,7 +30,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   function handlePress(): void {
-    if (hasHaptics) void Haptics.selectionAsync();
+    if (hasHaptics) void playPressHaptics();
     onPress();
   }
 

@@ -12,6 +12,7 @@ import { endSession, restoreSession } from '../services/session';
 import { useSearchStore } from '../stores/searchStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { interFonts } from '../theme';
+import { useOnForeground } from './useOnForeground';
 
 function connectQueriesToDevice(adapters: Adapters): void {
   onlineManager.setEventListener(adapters.onConnectivityChange);
@@ -47,6 +48,9 @@ export function useAppStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [apiUrl, adapters]);
 
   useEffect(() => (isReady ? persistQueryCacheChanges() : undefined), [isReady]);
+
+  // Android keeps the app running when the device language changes.
+  useOnForeground(() => applyLanguageSetting(useSettingsStore.getState().language));
 
   return isReady;
 }

@@ -33,6 +33,9 @@ import type { StackParamList } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back by default, which competes with panning a map. */
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** A screen exists only while the user may see it, so signing out closes the private ones. */
 export function StackNavigator(): ReactNode {
   const hasArea = useSettingsStore((state) => state.area !== null);
@@ -46,7 +49,11 @@ export function StackNavigator(): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
           <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
-          <Stack.Screen name="ShopLocation" component={ShopLocationScreen} />
+          <Stack.Screen
+            name="ShopLocation"
+            component={ShopLocationScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="ShopReviews" component={ShopReviewsScreen} />
           <Stack.Screen name="ShopWorkRecords" component={ShopWorkRecordsScreen} />
           <Stack.Screen name="WorkRecordDetail" component={WorkRecordDetailScreen} />
@@ -76,7 +83,11 @@ export function StackNavigator(): ReactNode {
         <Stack.Group>
           <Stack.Screen name="WorkRecordEditor" component={WorkRecordEditorScreen} />
           <Stack.Screen name="CouponEditor" component={CouponEditorScreen} />
-          <Stack.Screen name="ShopProfileEditor" component={ShopProfileEditorScreen} />
+          <Stack.Screen
+            name="ShopProfileEditor"
+            component={ShopProfileEditorScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -42,6 +42,13 @@ export function TabNavigator(): ReactNode {
         title: t(`common.tabs.${route.name}`),
         tabBarInactiveTintColor: colors.textMuted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.goldBright,
+          color: colors.onGold,
+          fontWeight: '700',
+        },
+        // The bar has a fixed height, which would clip Android's scaled labels.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: [
           getFontStyle(600, language),
           { fontSize: language === 'ja' ? 10.5 : 11.5, lineHeight: 16 },

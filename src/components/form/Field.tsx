@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useLocale } from '../../hooks/useLocale';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -52,6 +53,8 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useVoiceOverAnnouncement(message);
+
   if (!message) return null;
   return (
     <Row gap="xs" role="alert" aria-live="polite">
@@ -76,6 +79,6 @@ export const useFieldFrameStyles = createThemedStyles((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary },
+  focused: { borderColor: colors.text },
   invalid: { borderColor: colors.danger },
 }));

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -8,13 +8,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
 import { applySubmitError } from '../../utils/formErrors';
 import { Button } from '../Button';
-import { layout } from '../Layout';
+import { Column, layout } from '../Layout';
 import { NavigationHeader } from '../NavigationHeader';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 
-/** Keeps the focused field and its error above the pinned submit button. */
-const KEYBOARD_CLEARANCE = 140;
+/** The space between the caret and the footer's content, for the field's error and counter. */
+const CARET_CLEARANCE = 88;
 
 /** Turns the discard guard off, for a child that ends the form without submitting it. */
 export const MarkSavedContext = createContext<() => void>(() => {});
@@ -44,6 +44,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const markSaved = useDiscardGuard(isDirty);
+  const [footerHeight, setFooterHeight] = useState(0);
   const hasErrors = Object.keys(errors).length > 0;
 
   // A submit error describes the submitted values, so any edit clears it.
@@ -67,7 +68,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     <Screen
       header={<NavigationHeader title={title} />}
       footer={
-        <>
+        <Column gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {hasErrors && (
             <Notice tone="danger" message={errors.root?.message ?? t('common.fixErrors')} />
           )}
@@ -77,11 +78,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
             isDisabled={!isOnline || isSubmitDisabled}
             onPress={form.handleSubmit(submitValues)}
           />
-        </>
+        </Column>
       }
     >
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         // Input during a submit would be lost when the screen closes.
         contentContainerStyle={[layout.screenContent, isSubmitting && { pointerEvents: 'none' }]}
