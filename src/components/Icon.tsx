@@ -8,8 +8,6 @@ import { type ColorName, useTheme } from '../theme';
 export type IconName =
   keyof typeof Ionicons.glyphMap | { material: keyof typeof MaterialCommunityIcons.glyphMap };
 
-export const iconFonts = { ...Ionicons.font, ...MaterialCommunityIcons.font };
-
 interface IconProps {
   name: IconName;
   size?: number;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNow } from '../contexts/ClockContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useLocale } from '../hooks/useLocale';
+import { useToday } from '../hooks/useToday';
 import { createThemedStyles, spacing } from '../theme';
 import { toJapanDate } from '../utils/japanTime';
 import { AppText } from './AppText';
@@ -39,7 +39,7 @@ export function StatusBanner({ query }: { query?: QueryState }): ReactNode {
 
 function LastUpdated({ updatedAt }: { updatedAt: Date }): ReactNode {
   const { t, formatDate } = useLocale();
-  const isToday = toJapanDate(updatedAt) === toJapanDate(useNow());
+  const isToday = toJapanDate(updatedAt) === useToday();
 
   return (
     <AppText variant="caption" color="inverseText">

@@ -9,6 +9,9 @@ import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
 
+/** Keeps a toast above the tab bar or a pinned submit button. */
+const BOTTOM_BAR_CLEARANCE = 88;
+
 const toastConfig: ToastConfig = {
   success: (toast) => <ToastCard toast={toast} icon="checkmark" tone="success" />,
   error: (toast) => <ToastCard toast={toast} icon="alert" tone="danger" />,
@@ -16,7 +19,15 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 interface ToastCardProps {

@@ -4,14 +4,13 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Adapters } from '../adapters/types';
-import { iconFonts } from '../components/Icon';
 import { applyLanguageSetting } from '../i18n';
 import { configureApiClient } from '../services/apiClient';
 import { persistQueryCacheChanges, restoreQueryCache } from '../services/queryPersistence';
 import { endSession, restoreSession } from '../services/session';
 import { useSearchStore } from '../stores/searchStore';
 import { useSettingsStore } from '../stores/settingsStore';
-import { interFonts } from '../theme';
+import { bundledFonts } from '../theme';
 import { useOnForeground } from './useOnForeground';
 
 function connectQueriesToDevice(adapters: Adapters): void {
@@ -27,7 +26,7 @@ function connectQueriesToDevice(adapters: Adapters): void {
 /** A part that fails to load keeps its defaults, so that the app still starts. */
 async function loadStoredState(adapters: Adapters): Promise<void> {
   await Promise.allSettled([
-    Font.loadAsync({ ...interFonts, ...iconFonts }),
+    Font.loadAsync(bundledFonts),
     useSettingsStore.persist.rehydrate(),
     useSearchStore.persist.rehydrate(),
     // In this order: without a session, restoreSession clears the restored account data.

@@ -1,25 +1,12 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import type {
-  CarName,
-  PartCategory,
-  Purpose,
-  RepairType,
-  ShopSort,
-  WorkCategory,
-} from '../services/generated';
-import { DEFAULT_RADIUS_KM } from '../utils/distance';
+import type { CarName, Purpose, ShopSort, WorkCategory } from '../services/generated';
+import { DEFAULT_RADIUS_KM } from '../utils/searchRadius';
+import type { JobFilter } from '../utils/workTypes';
 import { createPersistOptions } from './persistOptions';
 
 export type SearchSegment = 'shops' | 'workRecords' | 'coupons';
-
-/** The job that a shop must offer. */
-export interface JobFilter {
-  purpose?: Purpose;
-  partCategory?: PartCategory;
-  repairType?: RepairType;
-}
 
 export interface SearchState {
   segment: SearchSegment;

@@ -3,8 +3,6 @@ export interface Position {
   lng: number;
 }
 
-export const DEFAULT_RADIUS_KM = 10;
-
 const EARTH_RADIUS_KM = 6371;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { useNow } from '../../contexts/ClockContext';
+import { useToday } from '../../hooks/useToday';
 import type { CalendarDate } from '../../services/generated';
 import { clampToRange, type DateRange, toCalendarMonth } from '../../utils/calendarMonth';
-import { toJapanDate } from '../../utils/japanTime';
 import { Sheet } from '../Sheet';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthPicker } from './MonthPicker';
@@ -23,7 +22,7 @@ export function DatePickerSheet({
   onClose,
   ...range
 }: DatePickerSheetProps): ReactNode {
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const [view, setView] = useState({
     month: toCalendarMonth(clampToRange(selectedDate || today, range)),
     isPickingMonth: !selectedDate,

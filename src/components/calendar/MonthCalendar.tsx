@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import type { CalendarDate } from '../../services/generated';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import {
@@ -15,7 +15,6 @@ import {
   overlapsRange,
   toCalendarMonth,
 } from '../../utils/calendarMonth';
-import { toJapanDate } from '../../utils/japanTime';
 import { AppText } from '../AppText';
 import { layout, Row } from '../Layout';
 import { CalendarDay, WEEKEND_COLORS } from './CalendarDay';
@@ -48,7 +47,7 @@ export function MonthCalendar({
   onPressTitle,
   ...range
 }: MonthCalendarProps): ReactNode {
-  const today = toJapanDate(useNow());
+  const today = useToday();
   const [month, setMonth] = useState(
     initialMonth ?? toCalendarMonth(clampToRange(selectedDate || today, range)),
   );

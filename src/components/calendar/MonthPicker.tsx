@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { useNow } from '../../contexts/ClockContext';
 import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
 import { createThemedStyles, radii } from '../../theme';
 import {
   type CalendarMonth,
@@ -10,7 +10,6 @@ import {
   overlapsRange,
 } from '../../utils/calendarMonth';
 import { formatYearWithEra } from '../../utils/eraYear';
-import { toJapanDate } from '../../utils/japanTime';
 import { AppText } from '../AppText';
 import { Column, layout, Row } from '../Layout';
 import { SegmentedControl } from '../SegmentedControl';
@@ -42,7 +41,7 @@ interface MonthPickerProps {
 export function MonthPicker({ initialMonth, range, onSelect }: MonthPickerProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
-  const currentYear = getCalendarYear(toJapanDate(useNow()));
+  const currentYear = getCalendarYear(useToday());
   const [year, setYear] = useState(String(getCalendarYear(initialMonth)));
   const years = YEAR_OFFSETS.map((offset) => String(currentYear + offset));
 

@@ -5,8 +5,7 @@ import type { ConfirmationOptions } from '../../adapters/types';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocale } from '../../hooks/useLocale';
-import { getSubmitErrorMessage } from '../../services/apiError';
-import { showErrorToast } from '../../utils/toast';
+import { showSubmitErrorToast } from '../../utils/toast';
 import { Button } from '../Button';
 import { MarkSavedContext } from './FormScreen';
 
@@ -42,7 +41,7 @@ export function DeleteButton({
         markSaved();
         onSuccess();
       },
-      onError: (error) => showErrorToast(getSubmitErrorMessage(error)),
+      onError: showSubmitErrorToast,
     });
   }
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme';
 import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../AppText';
@@ -27,6 +28,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const frameStyles = useFieldFrameStyles();
+  const { t } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
   const length = [...(inputProps.value ?? '')].length;
 
@@ -53,6 +55,8 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          // iOS adds a toolbar to number pads, whose default label is always English.
+          inputAccessoryViewButtonLabel={t('common.done')}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={inputProps.multiline && styles.multiline}
