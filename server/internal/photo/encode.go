@@ -3,15 +3,12 @@ package photo
 import (
 	"bytes"
 	"context"
-	"errors"
 	"fmt"
 	"image"
 	"io"
 
 	"github.com/kovidgoyal/imaging"
 	"golang.org/x/sync/semaphore"
-
-	"machipit/server/internal/apperror"
 )
 
 const (
@@ -30,19 +27,13 @@ var thumbnailSettings = []struct{ width, quality int }{
 // Unlike with a mutex, a waiting request stops at its timeout.
 var decodeLock = semaphore.NewWeighted(1)
 
-var errBusy = apperror.New(apperror.Unavailable, "photo_processing_busy")
-
 // encodeVariants returns the JPEG file of each variant. The encoder writes no metadata.
 func encodeVariants(ctx context.Context, content io.Reader) (map[Variant][]byte, error) {
 	source, err := readUpload(content)
 	if err != nil {
 		return nil, err
 	}
-	err = decodeLock.Acquire(ctx, 1)
-	if errors.Is(err, context.DeadlineExceeded) {
-		return nil, errBusy
-	}
-	if err != nil {
+	if err := decodeLock.Acquire(ctx, 1); err != nil {
 		return nil, err
 	}
 	defer decodeLock.Release(1)

@@ -20,7 +20,7 @@ func TestUploadThatTimesOutBehindAnotherDecodeIsRefusedAsBusy(t *testing.T) {
 	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Millisecond)
 	defer cancel()
 
-	_, err := encodeVariants(ctx, bytes.NewReader(testimage.CreateBlankPNG(t, 8, 8)))
+	_, err := new(Service).Store(ctx, nil, bytes.NewReader(testimage.CreateBlankPNG(t, 8, 8)))
 
 	assert.Equal(t, errBusy, err)
 }

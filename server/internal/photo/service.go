@@ -2,6 +2,7 @@ package photo
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 
@@ -14,6 +15,8 @@ import (
 	"machipit/server/internal/entity"
 )
 
+var errBusy = apperror.New(apperror.Unavailable, "photo_processing_busy")
+
 // Service stores and serves photos.
 type Service struct {
 	DB     *gorm.DB
@@ -24,6 +27,9 @@ type Service struct {
 // Store re-encodes the JPEG or PNG in content and saves it. shopID is nil for an operator's image.
 func (s *Service) Store(ctx context.Context, shopID *entity.ID, content io.Reader) (Photo, error) {
 	files, err := encodeVariants(ctx, content)
+	if errors.Is(ctx.Err(), context.DeadlineExceeded) {
+		return Photo{}, errBusy
+	}
 	if err != nil {
 		return Photo{}, err
 	}
