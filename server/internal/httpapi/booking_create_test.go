@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -45,6 +46,14 @@ func TestBookingNoteIsTrimmed(t *testing.T) {
 	created := testserver.Decode[api.Booking](newBookingFixture(t).requestBooking(testserver.Object{"note": " Loan car, please.\n"}))
 
 	assert.Equal(t, "Loan car, please.", created.Note)
+}
+
+func TestBookingNoteHasAtMost500CodePoints(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+
+	fixture.requestBooking(testserver.Object{"note": strings.Repeat("🚗", 500)}).RequireStatus(http.StatusCreated)
+	fixture.requestBooking(testserver.Object{"note": strings.Repeat("a", 501)}).RequireFieldError("note", "too_long")
 }
 
 func TestInvalidSlotIsNamedByIndex(t *testing.T) {

@@ -57,6 +57,14 @@ func TestUserWithoutReviewCannotBeHidden(t *testing.T) {
 	fixture.asStaff.Put("/hidden-authors/"+fixture.owner.ID.String(), nil).RequireProblem(http.StatusNotFound, "not_found")
 }
 
+func TestUserWhoseOnlyReviewWasModeratedCannotBeHidden(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+	fixture.CreateReview(fixture.owner, fixture.shop, func(row *review.Review) { row.Hidden = true })
+
+	fixture.asStaff.Put("/hidden-authors/"+fixture.owner.ID.String(), nil).RequireProblem(http.StatusNotFound, "not_found")
+}
+
 func TestAuthorCannotHideThemselves(t *testing.T) {
 	t.Parallel()
 	fixture := newBookingFixture(t)

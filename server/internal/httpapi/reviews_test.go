@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -76,6 +77,17 @@ func TestOnlyTheBookingsOwnerCanReviewIt(t *testing.T) {
 
 	for _, client := range []testserver.Client{fixture.asStaff, fixture.AsUser(fixture.CreateOwner())} {
 		client.Post("/reviews", body).RequireProblem(http.StatusNotFound, "not_found")
+	}
+}
+
+func TestReviewTextHas10To1000CodePoints(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+
+	for length, expected := range map[int]int{9: http.StatusBadRequest, 10: http.StatusCreated, 1000: http.StatusCreated, 1001: http.StatusBadRequest} {
+		body := buildReviewBody(fixture.insertBooking(booking.Completed), 4)
+		body["text"] = strings.Repeat("🚗", length)
+		assert.Equal(t, expected, fixture.asOwner.Post("/reviews", body).Status, "length %d", length)
 	}
 }
 

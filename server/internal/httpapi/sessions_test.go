@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"machipit/server/api"
+	"machipit/server/internal/auth"
 	"machipit/server/test/testserver"
 )
 
@@ -23,6 +25,17 @@ func TestSignOutEndsOnlyThatSession(t *testing.T) {
 
 	firstPhone.Get("/account").RequireStatus(http.StatusUnauthorized)
 	secondPhone.Get("/account").RequireStatus(http.StatusOK)
+}
+
+func TestSessionTokenIsNotStoredInPlaintext(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	session := testserver.Decode[api.Session](verifySignInCode(server.AsGuest(), receiveSignInCode(server)))
+
+	var stored auth.Session
+	require.NoError(t, server.DB.Take(&stored).Error)
+	assert.NotContains(t, string(stored.TokenHash), session.Token)
 }
 
 func TestSessionExpiresAfterNinetyIdleDays(t *testing.T) {

@@ -39,6 +39,17 @@ func TestShopAcceptsBookingsOnceItHasStaff(t *testing.T) {
 	assert.True(t, testserver.Decode[api.Shop](server.AsGuest().Get(path)).AcceptsBookings)
 }
 
+func TestShopAcceptsBookingsUntilItsLastStaffAccountIsDeleted(t *testing.T) {
+	t.Parallel()
+	fixture := newBookingFixture(t)
+
+	fixture.AsUser(fixture.CreateStaff(fixture.shop)).Delete("/account").RequireStatus(http.StatusNoContent)
+	assert.True(t, fixture.getShop().AcceptsBookings)
+
+	fixture.asStaff.Delete("/account").RequireStatus(http.StatusNoContent)
+	assert.False(t, fixture.getShop().AcceptsBookings)
+}
+
 func TestGetUnknownShopIsNotFound(t *testing.T) {
 	t.Parallel()
 	testserver.New(t).AsGuest().Get("/shops/999").RequireProblem(http.StatusNotFound, "not_found")

@@ -39,6 +39,16 @@ func TestWorkRecordCostCanBeChangedToZero(t *testing.T) {
 	assert.Zero(t, testserver.Decode[api.WorkRecord](console.AsGuest().Get(path)).PartsCost)
 }
 
+func TestWorkRecordCostIsAtMostTenMillionYen(t *testing.T) {
+	t.Parallel()
+	console := newShopConsole(t)
+
+	for _, field := range []string{"partsCost", "laborCost"} {
+		console.publishRecord(testserver.Object{field: 10_000_000}).RequireStatus(http.StatusCreated)
+		console.publishRecord(testserver.Object{field: 10_000_001}).RequireFieldError(field, "above_maximum")
+	}
+}
+
 func TestEditedWorkRecordKeepsItsPublicationTime(t *testing.T) {
 	t.Parallel()
 	console := newShopConsole(t)
