@@ -1,7 +1,15 @@
 import { useEffect } from 'react';
 
-import { queryClient } from '../services/queryClient';
+import { queryClient, STALE_TIME_MS } from '../services/queryClient';
 import { navigationRef } from './navigationRef';
+
+function refetchStaleQueries(): void {
+  void queryClient.refetchQueries(
+    // The predicate keeps a query with `staleTime: 0` from being refetched on every tab change.
+    { type: 'active', stale: true, predicate: (query) => query.isStaleByTime(STALE_TIME_MS) },
+    { cancelRefetch: false },
+  );
+}
 
 /**
  * Refetches stale queries when the user returns to a screen. Tabs and the screens under
@@ -15,9 +23,7 @@ export function useRefetchOnReturn(isNavigationReady: boolean): void {
 
     return navigationRef.addListener('state', () => {
       const key = navigationRef.getCurrentRoute()?.key;
-      if (key !== focusedKey && visitedKeys.has(key)) {
-        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-      }
+      if (key !== focusedKey && visitedKeys.has(key)) refetchStaleQueries();
       focusedKey = key;
       visitedKeys.add(key);
     });

@@ -9,7 +9,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 const UNUSED_QUERY_LIFETIME_MS = 24 * 60 * 60_000;
 
 /** The first element of every query key whose data depends on who is signed in. */
