@@ -10,7 +10,7 @@ import { applySubmitError } from '../../utils/formErrors';
 import { Button } from '../Button';
 import { Column, layout } from '../Layout';
 import { NavigationHeader } from '../NavigationHeader';
-import { Notice } from '../Notice';
+import { type Action, Notice } from '../Notice';
 import { Screen } from '../Screen';
 
 /** The space between the caret and the footer's content, for the field's error and counter. */
@@ -28,6 +28,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> extends Pr
   /** Runs after a successful submit, when leaving the screen no longer asks first. */
   onSuccess: (result: Result) => void;
   isSubmitDisabled?: boolean;
+  /** Shown beside the error above the submit button. */
+  errorAction?: Action;
 }
 
 /** A scrolling form with a pinned submit button, keyboard avoidance and a discard guard. */
@@ -38,6 +40,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSubmit,
   onSuccess,
   isSubmitDisabled,
+  errorAction,
   children,
 }: FormScreenProps<Values, Output, Result>): ReactNode {
   const { t } = useLocale();
@@ -70,7 +73,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       footer={
         <Column gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {hasErrors && (
-            <Notice tone="danger" message={errors.root?.message ?? t('common.fixErrors')} />
+            <Notice
+              tone="danger"
+              message={errors.root?.message ?? t('common.fixErrors')}
+              action={errorAction}
+            />
           )}
           <Button
             label={submitLabel}
