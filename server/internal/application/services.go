@@ -41,7 +41,7 @@ func newHandler(dependencies Dependencies) *httpapi.Handler {
 		Reminders:     reminders,
 		Reports:       &report.Service{DB: db, Clock: clock},
 		Reviews:       &review.Service{DB: db, Clock: clock},
-		Shops:         &shop.Service{DB: db, Clock: clock},
+		Shops:         &shop.Service{DB: db},
 		Vehicles:      &vehicle.Service{DB: db, RegenerateReminders: reminders.Regenerate},
 		WorkRecords:   &workrecord.Service{DB: db, Clock: clock},
 	}

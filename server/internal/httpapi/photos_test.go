@@ -57,7 +57,8 @@ func TestPhotoWithEXIFOrientationIsStoredUpright(t *testing.T) {
 func TestPhotoWithCorruptEXIFIsStoredUnrotated(t *testing.T) {
 	t.Parallel()
 	content := readRotatedPhoto(t)
-	copy(content[bytes.Index(content, []byte("Exif")):], "Exif\x00\x00corrupt")
+	_, exifData, _ := bytes.Cut(content, []byte("Exif\x00\x00"))
+	copy(exifData, "corrupt")
 
 	full, _ := roundTripPhoto(t, content)
 

@@ -6,14 +6,12 @@ import (
 
 	"gorm.io/gorm"
 
-	"machipit/server/internal/clock"
 	"machipit/server/internal/entity"
 )
 
 // Service searches shops and edits their profiles.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
+	DB *gorm.DB
 }
 
 // Get returns the shop shopID.

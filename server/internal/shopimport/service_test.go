@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"machipit/server/internal/clock"
 	"machipit/server/internal/geo"
 	"machipit/server/internal/shop"
 	"machipit/server/internal/shopimport"
@@ -39,7 +38,7 @@ func (f *importFixture) listShops() (shops []shop.Shop) {
 }
 
 func (f *importFixture) renameAsStaff() {
-	shops := shop.Service{DB: f.DB, Clock: clock.System{}}
+	shops := shop.Service{DB: f.DB}
 	_, err := shops.UpdateProfile(f.t.Context(), f.listShops()[0].ID, shop.Profile{
 		Name: "Kanda Garage", Phone: "03-0000-0009", Address: "Tokyo", Position: geo.Point{Lat: 35, Lng: 139}, Purposes: worktype.Purposes,
 	})
