@@ -9,7 +9,7 @@ function showToast(
   message: string,
   feedback: Haptics.NotificationFeedbackType,
 ): void {
-  Toast.show({ type, text1: message });
+  Toast.show({ type, text1: message, position: 'bottom' });
   AccessibilityInfo.announceForAccessibility(message);
   void Haptics.notificationAsync(feedback);
 }

@@ -8,7 +8,6 @@ import type { BookingRequestParams } from '../../navigation/types';
 import { isRefusal } from '../../services/apiError';
 import type { Booking, Shop } from '../../services/generated';
 import { MAX_NOTE_LENGTH } from '../../utils/bookingForm';
-import { Button } from '../Button';
 import { FormScreen } from '../form/FormScreen';
 import { FormTextField } from '../form/FormTextField';
 import { NumberedCard } from '../NumberedCard';
@@ -33,12 +32,19 @@ export function BookingRequestForm({
   const form = useBookingForm(shop, prefill);
   const { mutateAsync: createBooking, error } = useCreateBooking();
   const sentBookingId = isRefusal(error, 'idempotency_key_reused') && error.problem.bookingId;
+  const errorAction = sentBookingId
+    ? {
+        label: t('bookings.request.viewSentRequest'),
+        onPress: () => navigation.navigate('BookingDetail', { bookingId: sentBookingId }),
+      }
+    : undefined;
 
   return (
     <FormScreen
       title={t('bookings.request.title', { shop: shop.name })}
       form={form}
       submitLabel={t('bookings.request.submit')}
+      errorAction={errorAction}
       onSubmit={createBooking}
       onSuccess={onSuccess}
     >
@@ -85,13 +91,6 @@ export function BookingRequestForm({
           keyboardType="phone-pad"
         />
       </NumberedCard>
-      {!!sentBookingId && (
-        <Button
-          variant="outline"
-          label={t('bookings.request.viewSentRequest')}
-          onPress={() => navigation.navigate('BookingDetail', { bookingId: sentBookingId })}
-        />
-      )}
     </FormScreen>
   );
 }
