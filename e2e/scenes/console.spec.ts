@@ -1,10 +1,11 @@
 import { createPage } from '../../dev/stub/samples';
 import { ApiClient } from '../support/ApiClient';
+import { getStaffShopId } from '../support/bookings';
 import { test } from '../support/fixtures';
 import { pickPhotos } from '../support/photos';
 
 const getStaffClient = () => ApiClient.forTestLogin('staff');
-const getShopPath = () => `/shops/${getStaffClient().session.user.shopId}`;
+const getShopPath = () => `/shops/${getStaffShopId()}`;
 const launchAsStaff = (phone, path) => phone.launch(path, { client: getStaffClient() });
 const matchPrefix = (text) => new RegExp(`^${text}`);
 
@@ -86,8 +87,7 @@ test('new work record', async ({ phone, t, captureScene }) => {
 });
 
 test('work record from a booking', async ({ phone, t, captureScene }) => {
-  const { shopId } = getStaffClient().session.user;
-  const { items } = await getStaffClient().get(`/bookings?view=past&shopId=${shopId}`);
+  const { items } = await getStaffClient().get(`/bookings?view=past&shopId=${getStaffShopId()}`);
   const booking = items.find(({ status }) => status === 'completed');
   await launchAsStaff(phone, `/console/workrecord?bookingId=${booking.id}`);
   await phone.getByText(t('console.records.prefilled')).waitFor();
@@ -110,7 +110,7 @@ test('work record from a booking', async ({ phone, t, captureScene }) => {
 
 test('existing work record', async ({ phone, t, captureScene }) => {
   await launchAsStaff(phone, '/console?segment=records');
-  await phone.tapButton(/¥/);
+  await phone.tapButton(/^Rear bumper scratch repaired/);
   await phone.getByRole('button', t('console.records.delete')).scrollIntoViewIfNeeded();
   await captureScene('editor-record-existing');
   await phone.tapButton(t('console.records.delete'));
@@ -122,7 +122,7 @@ test('coupon editor', async ({ phone, t, captureScene }) => {
   await phone.tapButton(t('console.coupons.create'));
   await captureScene('editor-coupon-new');
   await phone.tapButton(t('common.back'));
-  await phone.tapButton(matchPrefix(`${t('console.coupons.editShort')},`));
+  await phone.tapButton(matchPrefix(`${t('console.coupons.editShort')}, Early inspection deal`));
   await captureScene('editor-coupon-existing');
   await phone.tapRadio(t('console.coupons.discountTypes.free'));
   await captureScene('editor-coupon-free');

@@ -1,6 +1,7 @@
 import { createPage } from '../../dev/stub/samples';
 import { toJapanDate } from '../../src/utils/japanTime';
 import { ApiClient } from '../support/ApiClient';
+import { getStaffShopId } from '../support/bookings';
 import { test } from '../support/fixtures';
 
 test('coupon search and detail', async ({ phone, t, captureScene }) => {
@@ -43,7 +44,7 @@ test('a coupon that starts later', async ({ phone, t, captureScene }) => {
 
 test('an ended coupon', async ({ phone, t, captureScene }) => {
   const staff = ApiClient.forTestLogin('staff');
-  const { items } = await staff.get(`/shops/${staff.session.user.shopId}/coupons?state=ended`);
+  const { items } = await staff.get(`/shops/${getStaffShopId()}/coupons?state=ended`);
   await phone.launch(`/coupons/${items.find(({ code }) => code === 'YEAREND30').id}`);
   await phone.getByText(t('coupons.endedNote')).waitFor();
   await captureScene('coupon-detail-ended');

@@ -1,4 +1,3 @@
-import { PUSH_PERMISSION_KEY } from '../../dev/standIns/storageKeys';
 import { createPage } from '../../dev/stub/samples';
 import { ApiClient } from '../support/ApiClient';
 import { getStaffShopId } from '../support/bookings';
@@ -29,9 +28,10 @@ test('requests inbox', async ({ phone, t, captureScene }) => {
 test('empty requests inbox while push is denied', async ({ phone, t, captureScene }) => {
   await phone.interceptApi('/bookings', createPage([]));
   await phone.interceptApi(`/shops/${getStaffShopId()}/booking-counts`, { new: 0, confirmed: 0 });
-  await phone.launch('/console', { client: ApiClient.forTestLogin('staff') });
-  await phone.page.evaluate((key) => localStorage.setItem(key, 'denied'), PUSH_PERMISSION_KEY);
-  await phone.page.reload();
+  await phone.launch('/console', {
+    client: ApiClient.forTestLogin('staff'),
+    pushPermission: 'denied',
+  });
   await phone.getByText(t('notifications.pushDenied')).waitFor();
   await captureScene('inbox-empty');
 });

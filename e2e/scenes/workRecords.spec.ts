@@ -1,5 +1,6 @@
 import { createPage } from '../../dev/stub/samples';
 import { ApiClient } from '../support/ApiClient';
+import { getStaffShopId } from '../support/bookings';
 import { test } from '../support/fixtures';
 
 test('work record search', async ({ phone, t, captureScene }) => {
@@ -71,9 +72,8 @@ for (const { layout, category } of [
 }
 
 test("a shop's work records", async ({ phone, t, captureScene }) => {
-  const { shopId } = ApiClient.forTestLogin('staff').session.user;
   const seeAllButton = phone.getByRole('button', new RegExp(`, ${t('workRecords.title')}$`));
-  await phone.launch(`/shops/${shopId}`);
+  await phone.launch(`/shops/${getStaffShopId()}`);
   await seeAllButton.evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScene('work-records-shop-section');
   await seeAllButton.click();

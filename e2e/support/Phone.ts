@@ -41,12 +41,23 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden=true] *)'));
   }
 
+  /** A sheet mounts below the viewport, where Playwright would scroll to it before it opens. */
+  async tapElement(locator) {
+    await locator.waitFor();
+    await this.page.waitForFunction(() =>
+      Array.from(document.querySelectorAll('[role=dialog]')).every(
+        (sheet) => sheet.getBoundingClientRect().top < window.innerHeight,
+      ),
+    );
+    await locator.click();
+  }
+
   tapButton(name) {
-    return this.getByRole('button', name).first().click();
+    return this.tapElement(this.getByRole('button', name).first());
   }
 
   tapRadio(name) {
-    return this.getByRole('radio', name).last().click();
+    return this.tapElement(this.getByRole('radio', name).last());
   }
 
   openTab(name) {
