@@ -35,10 +35,14 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => advanceTime(CACHE_WRITE_DELAY_MS));
+afterEach(() => waitForCacheWrite());
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function waitForCacheWrite() {
+  return advanceTime(CACHE_WRITE_DELAY_MS);
 }
 
 async function mountApp() {
@@ -74,7 +78,7 @@ export async function launchApp({ route, params, account, settings, search } = {
 
 /** Ends the process and starts it again: only what was written to storage remains. */
 export async function restartApp() {
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   screen.unmount();
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   clearMemory();

@@ -13,10 +13,15 @@ import {
   pressRadio,
   restartApp,
   setOnline,
+  waitForCacheWrite,
 } from '../../../test/testApp';
 import { darkColors } from '../../theme';
 
 const openAccount = (account = sampleOwner) => launchApp({ route: 'Account', account });
+
+async function readStoredText() {
+  return String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
 
 function waitForAccountUpdate(expectedBody) {
   return waitFor(() =>
@@ -89,6 +94,17 @@ test('signing out removes the session token', async () => {
 
   await screen.findByText('Signed out');
   expect(await adapters.tokenStorage.readToken()).toBeNull();
+});
+
+test("signing out removes the account's data from the stored cache", async () => {
+  await openAccount();
+  await waitForCacheWrite();
+  expect(await readStoredText()).toContain(sampleVehicle.plate);
+
+  await pressButton('Sign out');
+  await waitForCacheWrite();
+
+  expect(await readStoredText()).not.toContain(sampleVehicle.plate);
 });
 
 test('signing out of a session that has expired succeeds', async () => {
@@ -166,7 +182,7 @@ describe('after one user signs out and another signs in', () => {
 
     await restartApp();
 
-    const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    const storedText = await readStoredText();
     expect(storedText).toContain(nextUser.email);
     expect(storedText).not.toContain(sampleOwner.email);
     expect(storedText).not.toContain(sampleVehicle.plate);

@@ -82,6 +82,16 @@ test('Request again prefills the form from the booking', async () => {
   expect(screen.getByLabelText('Note for the shop')).toHaveDisplayValue(sampleBooking.note);
 });
 
+test('Request again omits a coupon that has expired', async () => {
+  const coupon = { ...sampleCoupon, validTo: '2027-01-08' };
+  await openBooking({ ...expiredBooking, couponId: coupon.id, coupon });
+
+  await pressButton('Request again');
+  await screen.findByRole('button', { name: 'Send request' });
+
+  expect(screen.queryByRole('button', { name: 'Remove the coupon' })).toBeNull();
+});
+
 test('a completed inspection opens the vehicle with the due date two years on', async () => {
   await openBooking(completedBooking);
 

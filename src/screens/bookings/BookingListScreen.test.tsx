@@ -62,6 +62,12 @@ test.each([
   },
 );
 
+test.each(['Cancel', 'Write review'])('%s is disabled after an offline restart', async (name) => {
+  await restartOffline();
+
+  expect(await screen.findByRole('button', { name })).toBeDisabled();
+});
+
 test('a booking opens read-only after an offline restart', async () => {
   await restartOffline();
 

@@ -152,6 +152,15 @@ describe('the ad', () => {
     expect(adapters.linkOpener.openUrl).toHaveBeenCalledWith(ad.targetUrl);
   });
 
+  test('does not open a target that is not https', async () => {
+    api.setResponse('GET /ads', createPage([{ ...ad, targetUrl: 'http://example.com/tires' }]));
+    await launchApp();
+
+    await user.press(await findAdLink());
+
+    expect(adapters.linkOpener.openUrl).not.toHaveBeenCalled();
+  });
+
   test('can be reported', async () => {
     await launchApp({ account: sampleOwner });
     await pressButton('Report this ad');

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { cannedResponses } from '../../../dev/stub/cannedResponses';
 import { createPage, sampleOwner, sampleShop, sampleWorkRecord } from '../../../dev/stub/samples';
@@ -31,6 +32,19 @@ function getSearchedCar() {
   const { make, model } = api.getRequests('GET /workrecords').at(-1).query;
   return { make, model };
 }
+
+test.each([
+  ['full', 1],
+  ['simple', 0],
+])('the card of a %s record has %i photos', async (layout, expectedCount) => {
+  const thumbnailUrl = `/photos/${'1'.repeat(32)}/thumbnail`;
+  api.setResponse('GET /workrecords', createPage([{ ...sampleWorkRecord, layout, thumbnailUrl }]));
+
+  await openSearch();
+
+  const card = await screen.findByRole('button', { name: /Rear bumper scratch repaired/ });
+  expect(within(card).UNSAFE_queryAllByType(Image)).toHaveLength(expectedCount);
+});
 
 describe('the car filter', () => {
   test('takes a make and then a model', async () => {
