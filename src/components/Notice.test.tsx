@@ -4,6 +4,9 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import '../i18n';
 import { Notice } from './Notice';
 
+// Outside App the icon font is not preloaded, so an icon would render again after the test.
+jest.mock('./Icon', () => ({ Icon: 'Icon' }));
+
 const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
 
 beforeEach(() => announce.mockClear());
