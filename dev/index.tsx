@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
+import { AdaptersContext } from '../src/contexts/AdaptersContext';
 import { SignInCodeBanner } from './SignInCodeBanner';
 import { createBrowserAdapters } from './standIns/browserAdapters';
 import { ConfirmationDialog } from './standIns/ConfirmationDialog';
@@ -26,7 +27,9 @@ function Preview(): ReactNode {
       <View style={styles.phone}>
         <App apiUrl={apiUrl} adapters={adapters} />
         <SignInCodeBanner apiUrl={apiUrl} />
-        <ConfirmationDialog />
+        <AdaptersContext value={adapters}>
+          <ConfirmationDialog />
+        </AdaptersContext>
       </View>
     </SafeAreaInsetsContext>
   );
