@@ -38,6 +38,7 @@ async function loadStoredState(adapters: Adapters): Promise<void> {
 /** Connects the services and restores what the phone has stored. Returns true once screens can render. */
 export function useAppStartup(apiUrl: string, adapters: Adapters): boolean {
   const [isReady, setIsReady] = useState(false);
+  const appearance = useSettingsStore((state) => state.appearance);
 
   useEffect(() => {
     configureApiClient(apiUrl, () => void endSession(adapters.tokenStorage));
@@ -47,6 +48,8 @@ export function useAppStartup(apiUrl: string, adapters: Adapters): boolean {
   }, [apiUrl, adapters]);
 
   useEffect(() => (isReady ? persistQueryCacheChanges() : undefined), [isReady]);
+
+  useEffect(() => adapters.setNativeAppearance?.(appearance), [adapters, appearance]);
 
   // Android keeps the app running when the device language changes.
   useOnForeground(() => applyLanguageSetting(useSettingsStore.getState().language));
