@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
-import { AdaptersContext } from '../src/contexts/AdaptersContext';
 import { SignInCodeBanner } from './SignInCodeBanner';
 import { createBrowserAdapters } from './standIns/browserAdapters';
 import { ConfirmationDialog } from './standIns/ConfirmationDialog';
@@ -27,9 +26,7 @@ function Preview(): ReactNode {
       <View style={styles.phone}>
         <App apiUrl={apiUrl} adapters={adapters} />
         <SignInCodeBanner apiUrl={apiUrl} />
-        <AdaptersContext value={adapters}>
-          <ConfirmationDialog />
-        </AdaptersContext>
+        <ConfirmationDialog />
       </View>
     </SafeAreaInsetsContext>
   );
