@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 interface PhotoProps {
   /** A photo path from the API. Without one, and until it loads, the placeholder shows. */
   url: string | undefined;
+  /** A smaller copy, usually cached by a list, that shows until `url` has loaded. */
+  previewUrl?: string;
   placeholderIcon?: IconName;
   placeholderSize?: number;
   style: StyleProp<ViewStyle>;
@@ -17,6 +19,7 @@ interface PhotoProps {
 /** A decorative photo. The text beside it describes the subject. */
 export function Photo({
   url,
+  previewUrl,
   placeholderIcon = { material: 'garage-variant' },
   placeholderSize = 32,
   style,
@@ -31,6 +34,8 @@ export function Photo({
       {!!url && (
         <Image
           source={resolveApiUrl(url)}
+          placeholder={previewUrl && resolveApiUrl(previewUrl)}
+          placeholderContentFit="cover"
           recyclingKey={url}
           accessibilityLabel=""
           cachePolicy="memory-disk"

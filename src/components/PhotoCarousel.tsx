@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '../hooks/useLocale';
 import { createThemedStyles, radii, spacing } from '../theme';
+import { toThumbnailUrl } from '../utils/photoUrls';
 import { AppText } from './AppText';
 import { Photo } from './Photo';
 
@@ -40,7 +41,13 @@ export function PhotoCarousel({
         onScroll={(event) => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {photoUrls.map((url) => (
-          <Photo key={url} url={url} placeholderSize={88} style={{ width, height }} />
+          <Photo
+            key={url}
+            url={url}
+            previewUrl={toThumbnailUrl(url)}
+            placeholderSize={88}
+            style={{ width, height }}
+          />
         ))}
       </ScrollView>
       {photoUrls.length > 1 && (

@@ -33,7 +33,3 @@ export function toPhotoUrls(photos: PhotoDraft[]): PhotoUrl[] {
     throw new UserFacingError(i18n.t('console.photos.uploadFailed'));
   });
 }
-
-export function toThumbnailUrl(photoUrl: PhotoUrl): string {
-  return `${photoUrl}/thumbnail`;
-}

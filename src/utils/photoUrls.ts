@@ -1,0 +1,5 @@
+import type { PhotoUrl } from '../services/generated';
+
+export function toThumbnailUrl(photoUrl: PhotoUrl): string {
+  return `${photoUrl}/thumbnail`;
+}
