@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { useBookableCoupons } from '../../hooks/useCoupons';
 import { useLocale } from '../../hooks/useLocale';
+import { useRevalidationRules } from '../../hooks/useRevalidationRules';
 import type { Coupon } from '../../services/generated';
 import { flattenPages } from '../../services/queryClient';
 import type { BookingForm } from '../../utils/bookingForm';
@@ -19,7 +20,7 @@ export function CouponField({ form, shopId }: { form: BookingForm; shopId: strin
   const { field, fieldState } = useController({
     control: form.control,
     name: 'couponId',
-    rules: { deps: 'preferredSlots' },
+    rules: useRevalidationRules(form.control, ['preferredSlots']),
   });
   const { value: couponId, onChange } = field;
   const service = useWatch({ control: form.control, name: 'service' });

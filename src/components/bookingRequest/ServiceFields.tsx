@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useLocale } from '../../hooks/useLocale';
+import { useRevalidationRules } from '../../hooks/useRevalidationRules';
 import type { Purpose, Shop, WorkCategory } from '../../services/generated';
 import type { BookingForm } from '../../utils/bookingForm';
 import { listRequestCategories } from '../../utils/bookingRules';
@@ -26,7 +27,7 @@ export function ServiceFields({ form, shop, prefilledCategory }: ServiceFieldsPr
   const serviceController = useController({
     control: form.control,
     name: 'service',
-    rules: { deps: ['category', 'couponId', 'preferredSlots'] },
+    rules: useRevalidationRules(form.control, ['category', 'couponId', 'preferredSlots']),
   });
   const categoryController = useController({ control: form.control, name: 'category' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);

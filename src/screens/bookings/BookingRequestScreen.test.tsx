@@ -365,6 +365,15 @@ describe('vehicle, service and coupon', () => {
     expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
   });
 
+  test('choosing a coupon shows no error under the slots that are still empty', async () => {
+    await openForm({ service: undefined });
+    await pressButton(/Add a coupon/);
+
+    await pressButton(/Early inspection deal/);
+
+    expect(screen.queryByText('Choose a date and time.')).toBeNull();
+  });
+
   test('changing the service removes the coupon', async () => {
     await openForm({ couponId: sampleCoupon.id });
     await screen.findByText('¥5,000 off · Early inspection deal');

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useLocale } from '../../../hooks/useLocale';
+import { useRevalidationRules } from '../../../hooks/useRevalidationRules';
 import type { Purpose } from '../../../services/generated';
 import { zDiscountType } from '../../../services/generated/zod.gen';
 import type { CouponFormControl } from '../../../utils/couponForm';
@@ -24,7 +25,7 @@ export function OfferFields({ control, purposes }: OfferFieldsProps): ReactNode 
   const discountType = useController({
     control,
     name: 'discountType',
-    rules: { deps: 'value' },
+    rules: useRevalidationRules(control, ['value']),
   }).field;
 
   return (

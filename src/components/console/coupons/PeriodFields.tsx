@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useLocale } from '../../../hooks/useLocale';
+import { useRevalidationRules } from '../../../hooks/useRevalidationRules';
 import type { CouponFormControl } from '../../../utils/couponForm';
 import { DateField } from '../../calendar/DateField';
 
 export function PeriodFields({ control }: { control: CouponFormControl }): ReactNode {
   const { t } = useLocale();
-  const validFrom = useController({ control, name: 'validFrom', rules: { deps: 'validTo' } });
+  const validFrom = useController({
+    control,
+    name: 'validFrom',
+    rules: useRevalidationRules(control, ['validTo']),
+  });
   const validTo = useController({ control, name: 'validTo' });
 
   return (
