@@ -63,6 +63,11 @@ export function ConfirmationDialog(): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { justifyContent: 'center', padding: spacing.xxl, backgroundColor: lightColors.scrim },
-  dialog: { padding: spacing.xl, paddingBottom: spacing.md },
+  dialog: {
+    borderWidth: 1,
+    borderColor: lightColors.onBrandOverlay,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+  },
   buttons: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.xl },
 });

@@ -28,6 +28,8 @@ test('shop search', async ({ phone, t, captureScene }) => {
   await phone.setOffline(false);
   await phone.tapButton(t('shops.map'));
   await captureScene('shop-search-map');
+  await phone.tapButton(/^Kanda Motors/);
+  await captureScene('shop-search-map-card');
   await phone.tapButton(t('shops.list'));
   await phone.tapButton(t('shops.filters'));
   await phone.tapRadio(t('workTypes.purposes.parts_install'));

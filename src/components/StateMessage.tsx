@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useLocale } from '../hooks/useLocale';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,18 +27,24 @@ export function StateMessage({
   children,
 }: StateMessageProps): ReactNode {
   const styles = useStyles();
+  const { language } = useLocale();
+  const isShortScreen = useIsShortScreen();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
       <View style={styles.illustration}>
         <View style={[StyleSheet.absoluteFill, styles.outerRing]} />
-        <IconDisc icon={icon} size={96} />
+        <IconDisc icon={icon} size={isShortScreen ? 48 : 96} />
       </View>
       <AppText role="heading" variant="section" align="center">
         {title}
       </AppText>
       {!!message && (
-        <AppText color="textMuted" align="center">
+        <AppText
+          color="textMuted"
+          align="center"
+          style={language === 'ja' && styles.japaneseMessage}
+        >
           {message}
         </AppText>
       )}
@@ -55,6 +63,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: { paddingVertical: 0 },
+  // At full width, a typical Japanese sentence leaves one or two characters on its second line.
+  japaneseMessage: { maxWidth: 260 },
   illustration: { padding: spacing.lg, marginBottom: spacing.sm },
   outerRing: { borderRadius: radii.round, backgroundColor: colors.primaryTint, opacity: 0.45 },
   action: { minWidth: 180, marginTop: spacing.md },

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -17,7 +18,6 @@ import { StatusBanner } from '../StatusBanner';
 
 /** Keeps the error and the submit button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 130;
-const COMPACT_SCREEN_HEIGHT = 640;
 
 interface SignInLayoutProps extends PropsWithChildren {
   title: string;
@@ -31,7 +31,7 @@ export function SignInLayout({ title, onBack, footer, children }: SignInLayoutPr
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const isCompact = useIsShortScreen();
 
   return (
     <Gradient name="header" style={[styles.screen, { paddingTop: insets.top }]}>

@@ -69,7 +69,7 @@ function buildStyleSheet({ colors, isDark }: Theme): string {
     hr { border: 0; border-top: 1px solid ${colors.border}; }
     blockquote { margin: 1em 0; padding: 1px ${spacing.lg}px; border-radius: ${radii.field}px; background: ${colors.accentTint}; }
     pre { white-space: pre-wrap; }
-    table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 0.85rem; line-height: 1.45; }
+    table { width: 100%; overflow-wrap: normal; border-collapse: collapse; font-size: 0.85rem; line-height: 1.45; }
     th, td { padding: ${spacing.sm}px; border-bottom: 1px solid ${colors.border}; vertical-align: top; }
     th { background: ${colors.inset}; }
     th:not([align]) { text-align: left; }

@@ -25,7 +25,7 @@ export function ShopResultsMap({ query, onShowList }: ShopResultsMapProps): Reac
   const { origin } = useSearchArea();
   const { radiusKm, shopJob } = useSearchStore();
   const shops = flattenPages(query.data);
-  const [selectedShopId, setSelectedShopId] = useState(shops[0]?.id);
+  const [selectedShopId, setSelectedShopId] = useState<string>();
   const selectedShop = shops.find((shop) => shop.id === selectedShopId);
   const totalCount = query.data?.pages[0]?.totalCount;
 

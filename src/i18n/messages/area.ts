@@ -43,7 +43,7 @@ export const area = defineMessages({
     noCities: '該当する市区町村がありません。',
     noPrefectures: 'この地方のエリアはまだ登録されていません。',
     chooseFromList: '一覧からエリアを選んでください',
-    unknownPostalCode: '該当する郵便番号（7桁）が見つかりませんでした。',
+    unknownPostalCode: 'この郵便番号は見つかりませんでした。',
     locationUnavailable: '現在地を取得できませんでした。',
     locationTooFar: '現在地の近くに対応エリアがありません。',
     severalAreas: 'この郵便番号には複数のエリアがあります',
