@@ -34,40 +34,34 @@ export function VehicleTiles({
   }
 
   return (
-    <View style={styles.row}>
-      <View role="radiogroup" style={[styles.row, layout.wrap, layout.fill]}>
-        {vehicles.map((vehicle) => {
-          const isSelected = vehicle.id === selectedId;
-          return (
-            <Touchable
-              key={vehicle.id}
-              hasHaptics
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(vehicle.id)}
-              style={[styles.tile, styles.vehicle, isSelected && styles.selected]}
-            >
-              <Icon
-                name={isSelected ? 'car' : 'car-outline'}
-                color={isSelected ? 'primary' : 'text'}
-              />
-              <Column fill>
-                <AppText variant="label" numberOfLines={2}>
-                  {language === 'ja' ? vehicle.modelJa : vehicle.model}
-                </AppText>
-                <AppText variant="caption" color="textMuted">
-                  {formatCaption(vehicle)}
-                </AppText>
-              </Column>
-            </Touchable>
-          );
-        })}
-      </View>
-      <Touchable
-        aria-label={t('bookings.request.addVehicle')}
-        onPress={onAdd}
-        style={[styles.tile, styles.add]}
-      >
+    <View style={styles.tiles}>
+      {vehicles.map((vehicle) => {
+        const isSelected = vehicle.id === selectedId;
+        return (
+          <Touchable
+            key={vehicle.id}
+            hasHaptics
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(vehicle.id)}
+            style={[styles.tile, styles.vehicle, isSelected && styles.selected]}
+          >
+            <Icon
+              name={isSelected ? 'car' : 'car-outline'}
+              color={isSelected ? 'primary' : 'text'}
+            />
+            <Column fill>
+              <AppText variant="label" numberOfLines={2}>
+                {language === 'ja' ? vehicle.modelJa : vehicle.model}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {formatCaption(vehicle)}
+              </AppText>
+            </Column>
+          </Touchable>
+        );
+      })}
+      <Touchable aria-label={t('bookings.request.addVehicle')} onPress={onAdd} style={styles.tile}>
         <Icon name="add" size={22} />
       </Touchable>
     </View>
@@ -75,7 +69,7 @@ export function VehicleTiles({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,5 +82,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   vehicle: { flexGrow: 1, flexBasis: 112, paddingVertical: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  add: { alignSelf: 'flex-start' },
 }));

@@ -7,7 +7,9 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import type { ScreenPoint } from './MapGrid';
 
-const PIN_OUTLINE = 'M22 43C17 35 9 29 9 20a13 13 0 0 1 26 0c0 9-8 15-13 23z';
+/** No wider than the drawing, or a pin would take the taps aimed at its neighbour. */
+const PIN_WIDTH = 28;
+const PIN_OUTLINE = 'M14 43C9 35 1 29 1 20a13 13 0 0 1 26 0c0 9-8 15-13 23z';
 
 interface BlankMapPinProps {
   name: string;
@@ -21,12 +23,12 @@ export function BlankMapPin({ name, point, isSelected, onPress }: BlankMapPinPro
   const { colors } = useTheme();
   const style = [
     styles.pin,
-    { left: point.x - MIN_TOUCH_SIZE / 2, top: point.y - MIN_TOUCH_SIZE },
+    { left: point.x - PIN_WIDTH / 2, top: point.y - MIN_TOUCH_SIZE },
     isSelected && styles.selected,
   ];
   const artwork = (
     <>
-      <Svg width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE} style={StyleSheet.absoluteFill}>
+      <Svg width={PIN_WIDTH} height={MIN_TOUCH_SIZE} style={StyleSheet.absoluteFill}>
         <Path
           d={PIN_OUTLINE}
           fill={isSelected ? colors.goldBright : colors.brand}
@@ -52,7 +54,7 @@ export function BlankMapPin({ name, point, isSelected, onPress }: BlankMapPinPro
 const styles = StyleSheet.create({
   pin: {
     position: 'absolute',
-    width: MIN_TOUCH_SIZE,
+    width: PIN_WIDTH,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     paddingTop: 13,
