@@ -8,4 +8,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // Each screen test loads the whole app, so a worker is replaced before it grows large.
+  workerIdleMemoryLimit: '1500MB',
+};
