@@ -6,7 +6,7 @@ import type { Vehicle } from '../../services/generated';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Column, layout } from '../Layout';
+import { Column } from '../Layout';
 import { Touchable } from '../Touchable';
 
 interface VehicleTilesProps {
